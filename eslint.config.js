@@ -1,0 +1,90 @@
+const expo = require("eslint-config-expo/flat");
+const { defineConfig } = require("eslint/config");
+
+/** A folder imports only from those before it. */
+const LAYERS = [
+  "contract",
+  "constants",
+  "theme",
+  "locales",
+  "utils",
+  "services",
+  "context",
+  "hooks",
+  "components",
+  "app",
+  "device",
+];
+const NOT_SHIPPED = ["server", "dev", "test", "scripts"];
+
+const folders = (names) => ({
+  regex: `^@/(${names.join("|")})(/|$)`,
+  message: "This import goes against the folder order in docs/architecture.md.",
+});
+const parents = { regex: "^\\.\\./", message: "Use the @/ prefix." };
+const react = {
+  regex: "^(react|react-native|react-i18next|@react-navigation/.*|@?expo.*)$",
+  allowTypeImports: true,
+  message: "This folder is free of React and Expo.",
+};
+const nativeModules = {
+  regex: "^(expo-(?!image$|font$|status-bar$).*|@react-native-(async-storage|community)/.*)",
+  message: "Only device/ imports native device modules.",
+};
+const forbid = (files, ...patterns) => ({
+  files,
+  rules: { "@typescript-eslint/no-restricted-imports": ["error", { patterns: [parents, ...patterns] }] },
+});
+
+module.exports = defineConfig([
+  { ignores: ["**/dist", "**/.expo", "ios", "android", "test-results", "playwright-report"] },
+  expo,
+  {
+    files: ["**/*.{ts,tsx}"],
+    rules: {
+      "@typescript-eslint/no-explicit-any": "error",
+      "@typescript-eslint/consistent-type-imports": ["error", { disallowTypeAnnotations: false }],
+      "no-empty": "error",
+      // These parse every imported package again to find what tsc already reports.
+      "import/namespace": "off",
+      "import/no-named-as-default": "off",
+      "import/no-named-as-default-member": "off",
+    },
+  },
+  { files: ["**/*.config.js"], languageOptions: { globals: { __dirname: "readonly" } } },
+  ...LAYERS.map((layer, index) =>
+    forbid(
+      [`${layer}/**/*.{ts,tsx}`],
+      folders([...LAYERS.slice(index + 1), ...NOT_SHIPPED]),
+      ...(index < LAYERS.indexOf("context") ? [react] : []),
+      ...(layer === "device" ? [] : [nativeModules]),
+    ),
+  ),
+  forbid(["index.ts"], folders(NOT_SHIPPED)),
+  forbid(["server/**/*.ts"], folders([...LAYERS.slice(1), "dev", "test", "scripts"])),
+  {
+    files: ["{app,components}/**/*.tsx"],
+    ignores: ["components/common/**"],
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        {
+          name: "react-native",
+          importNames: [
+            "Alert",
+            "Button",
+            "Modal",
+            "Pressable",
+            "Switch",
+            "Text",
+            "TextInput",
+            "TouchableHighlight",
+            "TouchableOpacity",
+            "TouchableWithoutFeedback",
+          ],
+          message: "Use components/common, whose controls require a label, a hint and 48 pt.",
+        },
+      ],
+    },
+  },
+]);

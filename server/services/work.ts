@@ -1,0 +1,34 @@
+import type { StreamEvent } from "@/contract/events";
+import type { Provider } from "./provider/provider";
+
+/** The operator's settings that shape the work itself. */
+export interface Tuning {
+  transcribePieceSeconds: number;
+  transcribeConcurrency: number;
+  summaryChunkChars: number;
+  /** Model calls at once for one document, summary or quiz. */
+  modelConcurrency: number;
+}
+
+/** What one admitted request may use. A service takes this, and knows nothing of HTTP or the database. */
+export interface Work {
+  provider: Provider;
+  tuning: Tuning;
+  /** Aborts when the client leaves or the deadline passes. */
+  signal: AbortSignal;
+  /** Sends an event if the client streams. Either way, it puts off the deadline for a quiet request. */
+  emit(event: StreamEvent): void;
+  /** A folder that is removed when the request ends. */
+  scratchFolder(): Promise<string>;
+  meter: Meter;
+}
+
+/** Admission charges one request. If the service then fails, whatever is still charged is given back. */
+export interface Meter {
+  /** Charges one more, unless that would leave the install fewer than `keep`. */
+  charge(keep: number): Promise<boolean>;
+  /** Gives one back. */
+  refund(): Promise<void>;
+  /** Counts audio against the relay's daily ceiling, and rejects with `busy` past it. */
+  chargeAudio(seconds: number): Promise<void>;
+}
