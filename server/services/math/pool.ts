@@ -1,0 +1,3 @@
+export async function warmMath(): Promise<void> {}
+
+export async function stopMath(): Promise<void> {}
