@@ -1,0 +1,77 @@
+import { spawn } from "node:child_process";
+import { availableParallelism } from "node:os";
+import type { Readable } from "node:stream";
+import { text } from "node:stream/consumers";
+import pLimit from "p-limit";
+import { RelayError } from "@/server/services/relayError";
+
+type Program = "ffmpeg" | "ffprobe";
+
+/** Containers that hold their own sound. Playlists are left out, because ffmpeg would open the files they name. */
+const FORMATS = "aac,ac3,aiff,amr,asf,avi,caf,flac,flv,matroska,mov,mp3,mpeg,mpegts,nut,ogg,w64,wav";
+const COMPLAINT_CHARS = 2000;
+
+/** Shared by all requests, so that many uploads at once queue instead of starving the streams. */
+const processes = pLimit(availableParallelism());
+
+/** ffmpeg ran, and could not make sense of its input. */
+export class UnreadableAudio extends RelayError {
+  constructor(reason: "not_audio" | "damaged_file") {
+    super("unsupported_media", { reason });
+  }
+}
+
+/** The arguments that open an untrusted file. */
+export const input = (path: string) => [
+  "-protocol_whitelist",
+  "file",
+  "-format_whitelist",
+  FORMATS,
+  "-i",
+  `file:${path}`,
+];
+
+function failureOf(program: Program, exitCode: number | null, complaint: string): RelayError {
+  // A process that was killed, or a full disk, says nothing about the student's file.
+  if (exitCode === null || exitCode === 255 || complaint.includes("No space left"))
+    return new RelayError("busy");
+  if (exitCode < 0)
+    return new RelayError("provider_failed", { message: "Transcribing needs ffmpeg on the relay." });
+  const recognised = program === "ffmpeg" || complaint.includes("moov atom not found");
+  return new UnreadableAudio(recognised ? "damaged_file" : "not_audio");
+}
+
+/** Hands the program's output to `read`. It settles only when the process is gone, so nothing is written later. */
+export function pipeFrom<Result>(
+  program: Program,
+  args: string[],
+  signal: AbortSignal | undefined,
+  read: (output: Readable) => Promise<Result>,
+): Promise<Result> {
+  return processes(async () => {
+    signal?.throwIfAborted();
+    const child = spawn(program, ["-v", "error", ...args], {
+      stdio: ["ignore", "pipe", "pipe"],
+      signal,
+      killSignal: "SIGKILL",
+    });
+    let complaint = "";
+    const complain = (words: unknown) => (complaint = `${complaint}${words}`.slice(-COMPLAINT_CHARS));
+    child.on("error", complain).stderr.on("data", complain);
+    const [result, exitCode] = await Promise.all([
+      read(child.stdout),
+      new Promise<number | null>((resolve) => child.on("close", resolve)),
+    ]);
+    signal?.throwIfAborted();
+    if (exitCode !== 0) throw failureOf(program, exitCode, complaint);
+    return result;
+  });
+}
+
+export const run = (program: Program, args: string[], signal?: AbortSignal) =>
+  pipeFrom(program, args, signal, text);
+
+export async function hasFfmpeg(): Promise<boolean> {
+  const tries = await Promise.allSettled([run("ffmpeg", ["-version"]), run("ffprobe", ["-version"])]);
+  return tries.every(({ status }) => status === "fulfilled");
+}
