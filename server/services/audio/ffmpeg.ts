@@ -12,13 +12,20 @@ const FORMATS = "aac,ac3,aiff,amr,asf,avi,caf,flac,flv,matroska,mov,mp3,mpeg,mpe
 const COMPLAINT_CHARS = 2000;
 
 /** Shared by all requests, so that many uploads at once queue instead of starving the streams. */
-const processes = pLimit(availableParallelism());
+export const PROCESSES = availableParallelism();
+const processes = pLimit(PROCESSES);
 
 /** ffmpeg ran, and could not make sense of its input. */
 export class UnreadableAudio extends RelayError {
   constructor(reason: "not_audio" | "damaged_file") {
     super("unsupported_media", { reason });
   }
+}
+
+/** For `catch`, where there is another way to go on. */
+export function nullIfUnreadable(error: unknown): null {
+  if (error instanceof UnreadableAudio) return null;
+  throw error;
 }
 
 /** The arguments that open an untrusted file. */
@@ -47,7 +54,7 @@ export function pipeFrom<Result>(
   args: string[],
   signal: AbortSignal | undefined,
   read: (output: Readable) => Promise<Result>,
-): Promise<Result> {
+): Promise<{ result: Result; complained: boolean }> {
   return processes(async () => {
     signal?.throwIfAborted();
     const child = spawn(program, ["-v", "error", ...args], {
@@ -64,12 +71,13 @@ export function pipeFrom<Result>(
     ]);
     signal?.throwIfAborted();
     if (exitCode !== 0) throw failureOf(program, exitCode, complaint);
-    return result;
+    return { result, complained: complaint !== "" };
   });
 }
 
-export const run = (program: Program, args: string[], signal?: AbortSignal) =>
-  pipeFrom(program, args, signal, text);
+export async function run(program: Program, args: string[], signal?: AbortSignal): Promise<string> {
+  return (await pipeFrom(program, args, signal, text)).result;
+}
 
 export async function hasFfmpeg(): Promise<boolean> {
   const tries = await Promise.allSettled([run("ffmpeg", ["-version"]), run("ffprobe", ["-version"])]);

@@ -1,27 +1,37 @@
 import { setTimeout as sleep } from "node:timers/promises";
-import type { ErrorCode } from "@/contract/errors";
 import type { Heard, Provider } from "@/server/services/provider/provider";
 import { RelayError } from "@/server/services/relayError";
 
-const WAITS_MS = [300, 1500];
-const LONGEST_WAIT_MS = 60_000;
-const PASSING: ErrorCode[] = ["provider_failed", "busy", "timeout"];
+const RETRY_SECONDS = [0.3, 1.2];
+/**
+ * How long in all a piece waits for a busy provider. With other pieces, giving up would leave a gap. Alone, it
+ * loses nothing, and the wait is better made by the app, which tells the student.
+ */
+const PATIENCE_SECONDS = { alone: 2, withOthers: 120 };
 
 /** Transcribes one piece, and tries again after a failure that may pass. */
 export async function hearPiece(
   provider: Provider,
   piece: Parameters<Provider["transcribe"]>[0],
-  signal: AbortSignal,
+  { alone, signal }: { alone: boolean; signal: AbortSignal },
 ): Promise<Heard> {
-  for (const wait of WAITS_MS) {
+  const retries = [...RETRY_SECONDS];
+  let patience = alone ? PATIENCE_SECONDS.alone : PATIENCE_SECONDS.withOthers;
+  const secondsToWait = ({ body }: RelayError) => {
+    if (body.error === "provider_failed" || body.error === "timeout") return retries.shift();
+    if (body.error !== "busy") return undefined;
+    const asked = body.retryAfter || 1;
+    patience -= asked;
+    return patience >= 0 ? asked : undefined;
+  };
+  for (;;) {
     try {
       return await provider.transcribe(piece, signal);
     } catch (error) {
-      if (!(error instanceof RelayError && PASSING.includes(error.body.error))) throw error;
-      const asked = Math.min((error.body.retryAfter ?? 0) * 1000, LONGEST_WAIT_MS);
+      const seconds = error instanceof RelayError && secondsToWait(error);
+      if (!seconds) throw error;
       // Pieces that failed together should not all come back together.
-      await sleep(asked + wait * (1 + Math.random() / 2), undefined, { signal });
+      await sleep(seconds * 1000 * (1 + Math.random() / 4), undefined, { signal });
     }
   }
-  return provider.transcribe(piece, signal);
 }

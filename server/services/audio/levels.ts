@@ -1,6 +1,7 @@
 import type { Readable } from "node:stream";
+import type { TimeSpan } from "@/contract/results";
 import { inParallel } from "@/server/services/inParallel";
-import { pipeFrom } from "./ffmpeg";
+import { nullIfUnreadable, pipeFrom, PROCESSES } from "./ffmpeg";
 import { spanOf, type Track } from "./track";
 
 export const LEVELS_PER_SECOND = 10;
@@ -8,6 +9,8 @@ export const LEVELS_PER_SECOND = 10;
 /** With the high-pass filter this keeps 300 to 3,000 Hz: the voice, without a room's rumble and hiss. */
 const SAMPLE_RATE = 6000;
 const VOICE_BAND = `aresample=${SAMPLE_RATE}:async=1:filter_size=8,asetnsamples=${SAMPLE_RATE}:p=0,highpass=300`;
+/** Makes a change of sample rate between takes an error, because a copied piece could not carry it. */
+const ONE_FORMAT = ["-reinit_filter", "0"];
 const SAMPLES_PER_LEVEL = SAMPLE_RATE / LEVELS_PER_SECOND;
 const BYTES_PER_LEVEL = SAMPLES_PER_LEVEL * Float32Array.BYTES_PER_ELEMENT;
 /** What one process decodes. Short runs use every core, and let other requests take their turn. */
@@ -36,18 +39,34 @@ async function readLevels(samples: Readable): Promise<number[]> {
   return levels;
 }
 
-/** How loud each tenth of a second is, in decibels below full scale. */
-export async function measureLevels(track: Track, signal: AbortSignal): Promise<Float32Array> {
+/** How loud each tenth of a second is, in decibels below full scale, and the stretches that did not decode cleanly. */
+export async function measureLevels(
+  track: Track,
+  signal: AbortSignal,
+): Promise<{ levels: Float32Array; damaged: TimeSpan[] }> {
   const levels = new Float32Array(Math.ceil(track.seconds * LEVELS_PER_SECOND)).fill(DIGITAL_SILENCE_DB);
+  const damaged: TimeSpan[] = [];
   const starts = Array.from({ length: Math.ceil(levels.length / STRETCH) }, (_, index) => index * STRETCH);
-  await inParallel(starts, { concurrency: Infinity, signal }, async (start, signal) => {
+  await inParallel(starts, { concurrency: PROCESSES, signal }, async (start, signal) => {
     const span = { start: start / LEVELS_PER_SECOND, end: (start + STRETCH) / LEVELS_PER_SECOND };
-    const args = [...spanOf(track, span), "-af", VOICE_BAND, "-ac", "1", "-f", "f32le", "pipe:1"];
-    const measured = await pipeFrom("ffmpeg", args, signal, readLevels);
+    const args = [
+      ...ONE_FORMAT,
+      ...spanOf(track, span),
+      "-af",
+      VOICE_BAND,
+      "-ac",
+      "1",
+      "-f",
+      "f32le",
+      "pipe:1",
+    ];
+    const decoded = await pipeFrom("ffmpeg", args, signal, readLevels).catch(nullIfUnreadable);
     const stretch = levels.subarray(start, start + STRETCH);
-    // Damage has put these levels out of step with the clock, so none of the stretch may pass for silence.
-    if (Math.abs(measured.length - stretch.length) > TOLERATED_DRIFT) stretch.fill(FULL_SCALE_DB);
-    else stretch.set(measured.slice(0, stretch.length));
+    const inStep = decoded && Math.abs(decoded.result.length - stretch.length) <= TOLERATED_DRIFT;
+    if (!inStep || decoded.complained) damaged.push(span);
+    // What could not be measured must not pass for silence.
+    if (inStep) stretch.set(decoded.result.slice(0, stretch.length));
+    else stretch.fill(FULL_SCALE_DB);
   });
-  return levels;
+  return { levels, damaged };
 }

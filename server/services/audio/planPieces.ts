@@ -20,7 +20,7 @@ const WORD = count(1.5);
 /** Models take shorter pauses in their stride, and every cut costs a call and some context. */
 const LONG_SILENCE = count(20);
 /** Kept round speech, for soft first and last syllables. */
-const MARGIN = count(2);
+const MARGIN = count(3);
 const PAUSE = count(0.4);
 /** As shares of a piece: how far a cut may move to find a pause, and how much one may run over to save a call. */
 const LEEWAY = 0.05;

@@ -4,7 +4,7 @@ import { z } from "zod";
 import { LIMITS } from "@/contract/limits";
 import type { TimeSpan } from "@/contract/results";
 import { RelayError } from "@/server/services/relayError";
-import { input, run, UnreadableAudio } from "./ffmpeg";
+import { input, nullIfUnreadable, run, UnreadableAudio } from "./ffmpeg";
 
 /** An upload's sound alone, in a file with an index and an exact length. ADTS and a browser's WebM have neither. */
 export interface Track {
@@ -70,24 +70,29 @@ export async function extractTrack(uploadPath: string, folder: string, signal: A
   return track;
 }
 
-/** The arguments that read a span. The first seek lands on an index point, and the second drops what precedes the span. */
+/** The arguments that read a span. The first seek lands on an index point, and the second trims to the frame. */
 export function spanOf(track: Track, { start, end }: TimeSpan): string[] {
-  return ["-ss", start.toFixed(3), ...input(track.path), "-ss", "0", "-t", (end - start).toFixed(3)];
+  const length = ["-t", (end - start).toFixed(3)];
+  return ["-ss", start.toFixed(3), ...length, ...input(track.path), "-ss", "0", ...length];
 }
 
-/** Writes a span as a file that a transcriber takes: a copy, unless that is too large or holds a torn frame. */
-export async function cutPiece(track: Track, span: TimeSpan, signal: AbortSignal): Promise<string> {
+/**
+ * Writes a span as a file that a transcriber takes. It is a plain copy, unless that would be too large or
+ * `damaged`: some transcribers stop at the first bad frame, and don't say so.
+ */
+export async function cutPiece(
+  track: Track,
+  span: TimeSpan,
+  damaged: readonly TimeSpan[],
+  signal: AbortSignal,
+): Promise<string> {
   const write = async (type: string, codec: string[]) => {
     const file = path.join(path.dirname(track.path), `piece-${Math.round(span.start * 1000)}.${type}`);
     await run("ffmpeg", [...spanOf(track, span), ...codec, file], signal);
     return file;
   };
   const type = FILE_TYPES[track.codec];
-  try {
-    const copy = type && (await write(type, COPY));
-    if (copy && (await stat(copy)).size <= PIECE_BYTES) return copy;
-  } catch (error) {
-    if (!(error instanceof UnreadableAudio)) throw error;
-  }
-  return write("flac", ENCODE);
+  const intact = damaged.every(({ start, end }) => end <= span.start || start >= span.end);
+  const copy = type && intact && (await write(type, COPY).catch(nullIfUnreadable));
+  return copy && (await stat(copy)).size <= PIECE_BYTES ? copy : write("flac", ENCODE);
 }

@@ -25,7 +25,8 @@ export async function transcribeRecording(
   try {
     const track = await extractTrack(audioPath, await work.scratchFolder(), work.signal);
     await work.meter.chargeAudio(track.seconds);
-    const spans = planPieces(await measureLevels(track, work.signal), work.tuning.transcribePieceSeconds)
+    const { levels, damaged } = await measureLevels(track, work.signal);
+    const spans = planPieces(levels, work.tuning.transcribePieceSeconds)
       .map(({ start, end }) => ({ start, end: Math.min(end, track.seconds) }))
       // If some must wait their turn, let it be the short ones.
       .sort((a, b) => lengthOf(b) - lengthOf(a));
@@ -39,8 +40,12 @@ export async function transcribeRecording(
       const piece: Piece = { ...span };
       const signal = AbortSignal.any([cancelled, outOfTime.signal]);
       try {
-        const path = await cutPiece(track, span, signal);
-        piece.heard = await hearPiece(work.provider, { path, seconds: lengthOf(span), language }, signal);
+        const path = await cutPiece(track, span, damaged, signal);
+        piece.heard = await hearPiece(
+          work.provider,
+          { path, seconds: lengthOf(span), language },
+          { alone: spans.length === 1, signal },
+        );
       } catch (error) {
         const cause: unknown = outOfTime.signal.reason ?? error;
         if (cancelled.aborted || !(cause instanceof RelayError)) throw error;
