@@ -18,7 +18,7 @@ export interface Heard {
 
 /** The AI server. Both calls reject with a RelayError, or with the signal's reason once it aborts. */
 export interface Provider {
-  /** Streams the answer, less any thinking text, to `onText`. */
+  /** Streams the answer, less any thinking text, to `onText`. An empty text says that the model is at work. */
   complete(
     prompt: Prompt,
     onText: (text: string) => void,

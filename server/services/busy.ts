@@ -1,0 +1,21 @@
+import { RelayError } from "./relayError";
+
+const MESSAGES = {
+  full: "The relay is doing all the work that it can take.",
+  stopping: "The relay is restarting.",
+  database: "The relay cannot count requests at the moment.",
+  disk: "The relay has no room for the file at the moment.",
+  address_limit: "This network has used its requests for today.",
+  request_ceiling: "The relay has used its requests for today.",
+  audio_ceiling: "The relay has used its audio minutes for today.",
+};
+
+/** The relay cannot take the request now. The log names the `fault`, so that the operator knows what to raise. */
+export class BusyError extends RelayError {
+  constructor(
+    readonly fault: keyof typeof MESSAGES,
+    retryAfter = 5,
+  ) {
+    super("busy", { message: MESSAGES[fault], retryAfter });
+  }
+}

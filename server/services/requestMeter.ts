@@ -1,0 +1,111 @@
+import type { Usage } from "@/contract/events";
+import { traceOf } from "@/server/config/log";
+import type { Quota } from "@/server/models/counter";
+import type { RelayParts } from "@/server/relay";
+import { BusyError } from "./busy";
+import { type Caller, DAY_MS, type Quotas, quotasFor, utcDay } from "./quotas";
+import { RelayError } from "./relayError";
+import type { Meter } from "./work";
+
+/** One request's charges. All of them belong to the day on which it arrived. */
+export class RequestMeter implements Meter {
+  /** Unknown until the counter has answered once. */
+  usage: Usage | undefined;
+  private readonly day = utcDay(Date.now());
+  private readonly dayEnds = new Date(Date.parse(this.day) + DAY_MS);
+  private readonly quotas: Quotas;
+  private requests = 0;
+  private audioSeconds = 0;
+  private turns: Promise<unknown> = Promise.resolve();
+  private failed = false;
+
+  constructor(
+    private readonly relay: RelayParts,
+    caller: Caller,
+  ) {
+    this.quotas = quotasFor(caller, this.day, relay.settings, relay.addressSecret);
+  }
+
+  charge(keep: number): Promise<boolean> {
+    return this.inTurn(async () => {
+      if (this.failed) return false;
+      const { install, address, requests } = this.quotas;
+      const cap = install.cap - keep;
+      const [own = 0, nearby = 0, all = 0] = await this.add([{ ...install, cap }, address, requests], 1);
+      this.noteUsed(own);
+      if (own >= cap) return false;
+      if (nearby >= address.cap) throw new BusyError("address_limit", this.secondsLeft());
+      if (all >= requests.cap) throw new BusyError("request_ceiling", this.secondsLeft());
+      this.requests += 1;
+      this.noteUsed(own + 1);
+      return true;
+    });
+  }
+
+  chargeAudio(seconds: number): Promise<void> {
+    return this.inTurn(async () => {
+      if (this.failed) return;
+      const amount = Math.ceil(seconds);
+      const [used = 0] = await this.add([this.quotas.audio], amount);
+      if (used + amount > this.quotas.audio.cap) throw new BusyError("audio_ceiling", this.secondsLeft());
+      this.audioSeconds += amount;
+    });
+  }
+
+  refund(): Promise<void> {
+    return this.inTurn(() => this.giveBack(Math.min(1, this.requests), 0));
+  }
+
+  /** Gives back all that is still charged. The provider bills a refusal, so the shared limits keep that. */
+  refundFailure({ body }: RelayError): Promise<void> {
+    this.failed = true;
+    return this.inTurn(() =>
+      body.error === "refused"
+        ? this.giveBack(this.requests, 0, [])
+        : this.giveBack(this.requests, this.audioSeconds),
+    );
+  }
+
+  private async giveBack(
+    requests: number,
+    audioSeconds: number,
+    shared = [this.quotas.address, this.quotas.requests],
+  ): Promise<void> {
+    this.requests -= requests;
+    this.audioSeconds -= audioSeconds;
+    try {
+      if (requests) {
+        const [own = 0] = await this.add([this.quotas.install, ...shared], -requests);
+        this.noteUsed(Math.max(0, own - requests));
+      }
+      if (audioSeconds) await this.add([this.quotas.audio], -audioSeconds);
+    } catch {
+      // The student still gets the answer, or the true reason for its failure.
+      this.relay.log.warn({ requests, audioSeconds }, "a refund was lost");
+    }
+  }
+
+  private async add(quotas: Quota[], amount: number): Promise<number[]> {
+    try {
+      return await this.relay.counter.add(this.day, quotas, amount);
+    } catch (error) {
+      this.relay.log.warn({ code: traceOf(error).code }, "the database did not answer");
+      throw new BusyError("database");
+    }
+  }
+
+  /** A document's pages charge at once. Taking turns keeps `usage` current, and lets a refund see every charge. */
+  private inTurn<Result>(step: () => Promise<Result>): Promise<Result> {
+    const result = this.turns.then(step, step);
+    this.turns = result;
+    return result;
+  }
+
+  private noteUsed(used: number): void {
+    this.usage = { left: Math.max(0, this.quotas.install.cap - used), resetsAt: this.dayEnds.toISOString() };
+  }
+
+  private secondsLeft(): number {
+    return Math.max(1, Math.ceil((this.dayEnds.getTime() - Date.now()) / 1000));
+  }
+}
