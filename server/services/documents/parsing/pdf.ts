@@ -1,0 +1,93 @@
+import { readFile } from "node:fs/promises";
+import { createRequire } from "node:module";
+import path from "node:path";
+import { PasswordException, PDFParse } from "pdf-parse";
+import { LIMITS } from "@/contract/limits";
+import { documentError } from "@/server/services/documents/errors";
+import type { RenderedPage, Source } from "@/server/services/documents/parsed";
+import { RelayError } from "@/server/services/relayError";
+import { isBlank } from "@/server/services/vision/blank";
+import { decodePicture, encodeJpeg, type Pixels } from "@/server/services/vision/picture";
+
+const TEXT_LAYER_CHARS = 12_000;
+const PHONE_PICTURE = { bytes: 180_000, qualities: [70, 45], lowestQuality: 25 };
+
+/**
+ * PDF.js ships these folders for its host to point at. Without them, Chinese and Japanese text, the standard
+ * fonts and JPEG 2000 scans are left out of the picture with no error.
+ */
+const pdfJs = path.dirname(createRequire(require.resolve("pdf-parse")).resolve("pdfjs-dist/package.json"));
+const ASSETS = {
+  cMapUrl: `${pdfJs}/cmaps/`,
+  standardFontDataUrl: `${pdfJs}/standard_fonts/`,
+  wasmUrl: `${pdfJs}/wasm/`,
+};
+
+async function withPdf<Result>(
+  data: Buffer,
+  password: string | undefined,
+  task: (pdf: PDFParse) => Promise<Result>,
+): Promise<Result> {
+  const pdf = new PDFParse({ data, password, isEvalSupported: false, ...ASSETS });
+  try {
+    return await task(pdf);
+  } catch (error) {
+    if (!(error instanceof PasswordException)) throw error;
+    throw password ? documentError("wrong_password") : new RelayError("password_required");
+  } finally {
+    await pdf.destroy();
+  }
+}
+
+async function phonePicture(pixels: Pixels): Promise<Buffer> {
+  for (const quality of PHONE_PICTURE.qualities) {
+    const jpeg = await encodeJpeg(pixels, quality);
+    if (jpeg.length <= PHONE_PICTURE.bytes) return jpeg;
+  }
+  return encodeJpeg(pixels, PHONE_PICTURE.lowestQuality);
+}
+
+async function render(pdf: PDFParse, page: number): Promise<RenderedPage> {
+  const partial = [page];
+  const [size] = (await pdf.getInfo({ partial, parsePageInfo: true })).pages;
+  if (!size) throw documentError("damaged_file");
+  // Whatever size the page claims, its canvas is that of a photo.
+  const scale = LIMITS.imageSide / Math.max(size.width, size.height);
+  const [shot] = (await pdf.getScreenshot({ partial, scale, imageDataUrl: false })).pages;
+  if (!shot) throw documentError("damaged_file");
+  const [pixels, { text }] = await Promise.all([
+    decodePicture(Buffer.from(shot.data)),
+    pdf.getText({ partial, pageJoiner: "" }),
+  ]);
+  const [forModel, forPhone, blank] = await Promise.all([
+    encodeJpeg(pixels),
+    phonePicture(pixels),
+    isBlank(pixels),
+  ]);
+  const textLayer = text.trim().slice(0, TEXT_LAYER_CHARS);
+  return {
+    forModel: blank && !textLayer ? null : forModel.toString("base64"),
+    forPhone: forPhone.toString("base64"),
+    textLayer,
+  };
+}
+
+export function countPdfPages(file: Buffer, password?: string): Promise<number> {
+  return withPdf(file, password, async (pdf) => (await pdf.getInfo()).total);
+}
+
+/** Opens the file anew, so that any worker can take any page and none keeps a student's file. */
+export async function renderPdfPage(source: Source, page: number): Promise<RenderedPage> {
+  return withPdf(await readFile(source.path), source.password, (pdf) => render(pdf, page));
+}
+
+const EMPTY_PDF = `%PDF-1.4
+1 0 obj <</Type /Catalog /Pages 2 0 R>> endobj
+2 0 obj <</Type /Pages /Kids [3 0 R] /Count 1>> endobj
+3 0 obj <</Type /Page /Parent 2 0 R /MediaBox [0 0 595 842]>> endobj
+trailer <</Root 1 0 R>>`;
+
+/** PDF.js loads its larger half only on first use. */
+export async function warmPdf(): Promise<void> {
+  await withPdf(Buffer.from(EMPTY_PDF), undefined, (pdf) => render(pdf, 1));
+}

@@ -1,0 +1,71 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
+import type { DocumentPage, Reading } from "@/contract/results";
+import { inParallel } from "@/server/services/inParallel";
+import { RelayError } from "@/server/services/relayError";
+import type { Work } from "@/server/services/work";
+import { PageCharges } from "./pageCharges";
+import type { PreparedPage } from "./pages";
+
+/** Progress is repeated after this many unheard sentences, so that a slow model is not taken for a stalled one. */
+const SENTENCES_PER_REPORT = 5;
+
+type Prepare = (page: number, signal: AbortSignal) => Promise<PreparedPage>;
+
+/** Reads several pages at once. The first streams its sentences, and each is sent whole when it is done. */
+export async function readPages(
+  work: Work,
+  numbers: number[],
+  prepare: Prepare,
+): Promise<{ pages: DocumentPage[]; paused: boolean }> {
+  const charges = new PageCharges(work);
+  let done = 0;
+  let unheardSentences = 0;
+  let firstPrepared: Promise<PreparedPage> | undefined;
+
+  const report = () => work.emit({ event: "progress", data: { done, total: numbers.length } });
+  const noteUnheard = () => {
+    if (++unheardSentences % SENTENCES_PER_REPORT === 0) report();
+  };
+
+  const prepareFirstAlone: Prepare = async (page, signal) => {
+    if (!firstPrepared) return (firstPrepared = prepare(page, signal));
+    await Promise.allSettled([firstPrepared]);
+    // Pages that need no model would otherwise hold the thread from the first to the last.
+    await nextTurn();
+    return prepare(page, signal);
+  };
+
+  async function readPage(
+    page: number,
+    signal: AbortSignal,
+  ): Promise<(DocumentPage & { image?: string }) | null> {
+    let prepared: PreparedPage | null = null;
+    try {
+      prepared = await charges.admit(() => prepareFirstAlone(page, signal));
+      if (!prepared) return null;
+      const unheard = { ...work, signal, emit: noteUnheard };
+      const reading: Reading = await prepared.read(
+        page === numbers[0] ? { ...work, signal } : unheard,
+        unheard,
+      );
+      return { number: page, ...reading, image: prepared.image };
+    } catch (error) {
+      if (signal.aborted || !(error instanceof RelayError)) throw error;
+      if (prepared?.usesModel) await work.meter.refund();
+      return { number: page, text: "", blocks: [], error: error.body, image: prepared?.image };
+    }
+  }
+
+  report();
+  const pace = { concurrency: work.tuning.modelConcurrency, signal: work.signal };
+  const pages = await inParallel(numbers, pace, async (number, signal) => {
+    const finished = await readPage(number, signal);
+    if (!finished) return [];
+    work.emit({ event: "page", data: finished });
+    done += 1;
+    report();
+    const { image, ...page } = finished;
+    return [page];
+  });
+  return { pages: pages.flat(), paused: charges.paused };
+}
