@@ -1,12 +1,14 @@
 import { once } from "node:events";
 import { createServer } from "node:http";
 import type { AddressInfo } from "node:net";
+import { setTimeout as sleep } from "node:timers/promises";
 import type { Express } from "express";
 import type { Logger } from "pino";
 import { createApp } from "./app";
 import { traceOf } from "./config/log";
 import { type Settings, SetupError } from "./config/settings";
 import type { Counter } from "./models/counter";
+import { BusyError } from "./services/busy";
 import { Capacity } from "./services/capacity";
 import { startHousekeeping } from "./services/housekeeping";
 import type { Provider } from "./services/provider/provider";
@@ -23,8 +25,8 @@ export interface RelayParts {
 
 export interface Relay extends RelayParts {
   capacity: Capacity;
-  /** The requests that a shutdown waits for. */
-  open: Set<Promise<void>>;
+  /** The requests that a shutdown waits for, each with the way to end it early. */
+  open: Map<Promise<void>, AbortController>;
 }
 
 export interface RunningRelay {
@@ -40,10 +42,13 @@ const SERVER_OPTIONS = {
   keepAliveTimeout: 75_000,
 };
 
+/** Time for requests that a shutdown cuts short to be refunded and told. */
+const LAST_WORDS_MS = 5000;
+
 /** `mount` may put the relay's app inside another. */
 export async function startRelay(parts: RelayParts, mount = (app: Express) => app): Promise<RunningRelay> {
   const { settings, counter } = parts;
-  const relay: Relay = { ...parts, capacity: new Capacity(settings), open: new Set() };
+  const relay: Relay = { ...parts, capacity: new Capacity(settings), open: new Map() };
   const stopHousekeeping = await startHousekeeping(parts);
   const app = mount(createApp(relay));
   // With this listener, a client that asks before it uploads is told to go on only once it is admitted.
@@ -52,10 +57,13 @@ export async function startRelay(parts: RelayParts, mount = (app: Express) => ap
   async function close() {
     relay.capacity.stopping = true;
     server.close();
-    const grace = setTimeout(() => server.closeAllConnections(), settings.SHUTDOWN_GRACE_MS);
-    await Promise.allSettled(relay.open);
-    clearTimeout(grace);
+    const finished = Promise.allSettled(relay.open.keys());
+    const atMost = (ms: number) => Promise.race([finished, sleep(ms, undefined, { ref: false })]);
+    await atMost(settings.SHUTDOWN_GRACE_MS);
+    for (const ending of relay.open.values()) ending.abort(new BusyError("stopping"));
+    await atMost(LAST_WORDS_MS);
     server.closeAllConnections();
+    await finished;
     stopHousekeeping();
     await counter.close();
   }

@@ -18,9 +18,20 @@ import { Reply } from "./reply";
 const CLIENT_LEFT = new DOMException("The connection closed", "AbortError");
 const EVENT_STREAM = "text/event-stream";
 
+/** A response that waits behind another on its connection never closes if that breaks, so both are watched. */
+function closeOf({ socket }: Request, res: Response): Promise<void> {
+  return new Promise((resolve) => {
+    socket.once("close", resolve);
+    res.once("close", () => {
+      socket.off("close", resolve);
+      resolve();
+    });
+  });
+}
+
 /** One request to any route, from admission until its media is gone and its answer is sent. */
 export class Exchange<Name extends RouteName> {
-  private readonly ending = new AbortController();
+  readonly ending = new AbortController();
   private readonly meter: RequestMeter;
   private readonly reply: Reply;
   private readonly scratch: Scratch;
@@ -42,8 +53,7 @@ export class Exchange<Name extends RouteName> {
   async serve(): Promise<void> {
     const { log, settings } = this.relay;
     const { signal } = this.ending;
-    const closed = new Promise((resolve) => this.res.once("close", resolve));
-    this.res.once("close", () => this.ending.abort(CLIENT_LEFT));
+    const closed = closeOf(this.req, this.res).then(() => this.ending.abort(CLIENT_LEFT));
 
     let answer: (() => void) | undefined;
     try {
@@ -60,7 +70,10 @@ export class Exchange<Name extends RouteName> {
         answer = () => this.reply.fail(failure);
       }
     }
-    void closed.then(this.leavePlace);
+    void closed.then(() => {
+      this.reply.stopKeepAlive();
+      this.leavePlace?.();
+    });
 
     await this.scratch
       .remove()

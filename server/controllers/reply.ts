@@ -30,7 +30,10 @@ export class Reply {
       if (this.unreportedWork) this.emit({ event: "progress", data: this.progress });
       else this.write(": keep-alive\n\n");
     }, keepAliveMs);
-    this.res.once("close", () => clearInterval(this.keepAlive));
+  }
+
+  stopKeepAlive(): void {
+    clearInterval(this.keepAlive);
   }
 
   emit({ event, data }: StreamEvent): void {

@@ -56,6 +56,16 @@ function explain(route: RouteName, error: Error & { code?: string; status?: numb
   );
 }
 
+/** The parsers read an oversize body to its end before they report it, and one of unknown length may have none. */
+function overflow(route: RouteName, req: Request): Promise<never> {
+  let room = maxBodyBytes(route);
+  return new Promise((_resolve, reject) => {
+    req.on("data", ({ length }: Buffer) => {
+      if (room >= 0 && (room -= length) < 0) reject(tooLarge(route));
+    });
+  });
+}
+
 function withHistory(fields: Record<string, unknown>): Record<string, unknown> {
   if (typeof fields.history !== "string") return fields;
   try {
@@ -79,7 +89,8 @@ export async function readBody<Name extends RouteName>(
   scratch: Scratch,
 ): Promise<{ request: RequestOf<Name>; file: string | null }> {
   const parse = promisify(await parserFor(route, scratch));
-  await parse(req, res).catch((error: Error) => Promise.reject(explain(route, error)));
+  const parsing = parse(req, res).catch((error: Error) => Promise.reject(explain(route, error)));
+  await Promise.race([parsing, overflow(route, req)]);
   const parsed = SCHEMAS[route].request.safeParse(ROUTES[route].upload ? formFields(req.body) : req.body);
   if (!parsed.success) throw invalid(z.prettifyError({ issues: parsed.error.issues.slice(0, FAULTS_SHOWN) }));
   return { request: parsed.data, file: req.file?.path ?? null };

@@ -19,8 +19,9 @@ export function relayRoutes(relay: Relay): Router {
   for (const route of Object.keys(ROUTES) as RouteName[]) {
     router.post(ROUTES[route].path, (req, res) => {
       requireRunning();
-      const served = new Exchange(relay, route, req, res).serve();
-      relay.open.add(served);
+      const exchange = new Exchange(relay, route, req, res);
+      const served = exchange.serve();
+      relay.open.set(served, exchange.ending);
       return served.finally(() => relay.open.delete(served));
     });
   }
