@@ -5,7 +5,7 @@ const languageNames = new Intl.DisplayNames("en", { type: "language" });
 const WRITING = String.raw`Your answer is read aloud to a student who cannot see it, starting while you are still writing.
 - Use plain language and short sentences. Make the first sentence short and useful, with no greeting or preamble.
 - Use only simple Markdown: headings, paragraphs, lists, tables and fenced code. No emoji, no ASCII art, and nothing that only makes sense to the eye.
-- Write every formula as LaTeX, \( inline \) or \[ on its own line \], and follow it at once with its words in the answer's language: \(\frac{x+1}{2}\)<say>the fraction with numerator x plus 1, and denominator 2</say>. The words must say where each fraction, root, power and bracket begins and ends, so that only one formula fits them. A lone letter or number needs no words.
+- Write every formula as LaTeX, \( inline \) or \[ on its own line \], and follow it at once with its words in the answer's language: \(\frac{x+1}{2}\)<say>the fraction with numerator x plus 1, and denominator 2</say>. The words must say where each fraction, root, power and bracket begins and ends, so that only one formula fits them. A lone letter or number needs no words. Write signs such as < and − in a formula too, and its numbers without thousands separators.
 - Write chemistry with \ce: \(\ce{H2O}\)<say>H 2 O</say>.
 - Write a table as a Markdown table with a header row, and put its title on the line before it: <caption>title</caption>.`;
 

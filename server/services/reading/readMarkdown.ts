@@ -1,27 +1,21 @@
-import MarkdownIt from "markdown-it";
-import type { Block, Chunk } from "@/contract/blocks";
-import { chunkAt, plainText } from "@/contract/plainText";
+import { setImmediate } from "node:timers/promises";
+import type { Chunk } from "@/contract/blocks";
 import type { Reading } from "@/contract/results";
-import { splitSentences } from "./sentences";
+import { ReadingStream } from "./readingStream";
 
-const parser = new MarkdownIt();
+/** Other requests get a turn after each slice of a long text. */
+const SLICE_CHARS = 8000;
 
+/** Reads text that is at hand as if a model had written it. */
 export async function readMarkdown(
   markdown: string,
   language: string,
   onChunk?: (chunk: Chunk) => void,
 ): Promise<Reading> {
-  const blocks = parser.parse(markdown, {}).flatMap((token, at, tokens): Block[] => {
-    const text = token.children?.map((child) => (child.type === "softbreak" ? " " : child.content)).join("");
-    const sentences = splitSentences(text ?? token.content, language).map((text) => ({ text }));
-    if (!sentences.length) return [];
-    const holder = tokens[at - 1];
-    if (holder?.type === "heading_open")
-      return [{ type: "heading", level: Number(holder.tag[1]), sentences }];
-    if (tokens[at - 2]?.type === "list_item_open")
-      return [{ type: "list", ordered: false, depth: 0, sentences }];
-    return [{ type: "paragraph", sentences }];
-  });
-  blocks.forEach((block, b) => block.sentences.forEach((_, s) => onChunk?.(chunkAt(blocks, b, s))));
-  return { text: plainText(blocks), blocks };
+  const stream = new ReadingStream({ language, onChunk });
+  for (let at = 0; at < markdown.length; at += SLICE_CHARS) {
+    if (at > 0) await setImmediate();
+    stream.push(markdown.slice(at, at + SLICE_CHARS));
+  }
+  return stream.end();
 }

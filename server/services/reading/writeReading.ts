@@ -1,19 +1,36 @@
+import type { StreamEvent } from "@/contract/events";
 import type { Reading } from "@/contract/results";
 import type { Prompt } from "@/server/services/provider/provider";
 import { RelayError } from "@/server/services/relayError";
 import type { Work } from "@/server/services/work";
-import { readMarkdown } from "./readMarkdown";
+import { ReadingStream } from "./readingStream";
 
+/** Has the model answer `prompt`, and emits each sentence as soon as it is certain. */
 export async function writeReading(
   work: Work,
   prompt: Prompt,
-  { page }: { page?: number; maxBullets?: number } = {},
+  { page, maxBullets }: { page?: number; maxBullets?: number } = {},
 ): Promise<Reading> {
-  let written = "";
-  const { truncated } = await work.provider.complete(prompt, (text) => (written += text), work.signal);
-  const reading = await readMarkdown(written, prompt.language, (chunk) =>
-    work.emit({ event: "message", data: { ...chunk, ...(page && { page }) } }),
-  );
-  if (!reading.blocks.length) throw new RelayError("provider_failed");
+  const { signal } = work;
+  const place = page === undefined ? {} : { page };
+  const emit = (event: StreamEvent) => {
+    if (!signal.aborted) work.emit(event);
+  };
+  const stream = new ReadingStream({
+    language: prompt.language,
+    maxBullets,
+    signal,
+    onChunk: (chunk) => emit({ event: "message", data: { ...chunk, ...place } }),
+    onWarning: (warning) => emit({ event: "warning", data: { warning, ...place } }),
+  });
+  const { truncated } = await work.provider
+    .complete(prompt, (text) => stream.push(text), signal)
+    .catch(async (error: unknown) => {
+      await stream.abandon();
+      throw error;
+    });
+  const reading = await stream.end();
+  signal.throwIfAborted();
+  if (!reading.blocks.length && !reading.warnings) throw new RelayError("provider_failed");
   return { ...reading, ...(truncated && { truncated }) };
 }

@@ -1,0 +1,107 @@
+import type { WrittenFormula } from "@/server/services/math/formulaReader";
+import type { Source } from "@/server/services/reading/source";
+import { bareCommand, environment } from "./bareLatex";
+
+export const MAX_FORMULA_CHARS = 12_000;
+const MAX_INLINE_CHARS = 4000;
+const MAX_SAID_CHARS = 2000;
+
+interface Span {
+  length: number;
+  latex: string;
+}
+
+/** A search stops at the next opener too, so that a run of unclosed ones is read once. */
+const DELIMITERS = [
+  { opener: "\\(", closer: "\\)", stop: /(?<!\\)\\[()]|\n\n/ },
+  { opener: "\\[", closer: "\\]", stop: /(?<!\\)\\\[|\\\]|\n\n/ },
+  { opener: "$$", closer: "$$", stop: /\$\$|\n\n/ },
+  { opener: "\\\\(", closer: "\\\\)", stop: /\\\\[()]|\n\n/ },
+  { opener: "\\\\[", closer: "\\\\]", stop: /\\\\[[\]]|\n\n/ },
+];
+
+const LATEX_SIGN = /[\\^_={}]/;
+const TWO_WORDS = /\p{L}{3},? \p{L}{3}|[^\0-\u052f\u1d00-\u2bff\ud800-\udfff]/u;
+const isProse = (text: string) => !LATEX_SIGN.test(text) && TWO_WORDS.test(text);
+
+/** How much after an opener that was never closed is LaTeX: up to the first plain word. */
+const unclosedLatex = (text: string) => text.slice(0, text.search(/[.,]? \p{L}{3}|[.,]?\n|\.?$/u));
+
+function delimited(source: Source, from: number): Span | undefined {
+  const pair = DELIMITERS.find(({ opener }) => source.has(opener, from));
+  if (!pair) return undefined;
+  const start = source.skip(/\s/, from + pair.opener.length, 20);
+  const { at, found } = source.find(pair.stop, start, MAX_FORMULA_CHARS);
+  const latex = source.slice(start, at);
+  const end = found === "\n\n" ? source.skip(/\s/, at, 20) : at;
+  if (source.has(pair.closer, end))
+    return isProse(latex) ? undefined : { length: end + pair.closer.length, latex };
+  const written = unclosedLatex(latex);
+  return LATEX_SIGN.test(written) ? { length: start + written.length, latex: written } : undefined;
+}
+
+const DOLLAR_OR_LINE_END = /(?<!\\)\$|\n/;
+const DOLLAR_OR_SENTENCE_END = /(?<!\\)\$|\n|[.?!] \p{L}{2}|[。！？।؟۔]/u;
+
+/** Tells `$x$` from prices and shell variables. A price holds its sentence back only until the next one starts. */
+function dollars(source: Source, from: number): Span | undefined {
+  let end = source.find(DOLLAR_OR_SENTENCE_END, from + 1, MAX_INLINE_CHARS);
+  if (source.slice(from, end.at).includes("\\"))
+    end = source.find(DOLLAR_OR_LINE_END, from + 1, MAX_INLINE_CHARS);
+  if (end.found !== "$") return undefined;
+  const latex = source.slice(from + 1, end.at);
+  const span = { length: end.at + 1, latex: latex.replace(/^`(.*)`$/, "$1") };
+  const next = source.char(end.at + 1);
+  const padded = latex.startsWith(" ");
+  if (/^ ?\\[a-z]+ ?$/i.test(latex)) return span;
+  if (/\d/.test(next) || (/[\w{(]/.test(next) && /[-/,:;.= ]$/.test(latex))) return undefined;
+  if (padded !== latex.endsWith(" ")) return /^\D.*\\[a-z]/.test(latex) && next !== "\\" ? span : undefined;
+  if (LATEX_SIGN.test(latex)) return span;
+  const afterWord = from === 0 && /[A-Za-z\d]/.test(source.previous);
+  if (afterWord || isProse(latex) || /^[),.;/](?!\d)|[([]$/.test(latex)) return undefined;
+  return !padded || /^ (?:[A-Za-z]|[^|]*[-+<>][^|]*) $/.test(latex) ? span : undefined;
+}
+
+/** Words that hold LaTeX are no use to a voice. */
+function cleanSaid(said: string): string | undefined {
+  return /\\[a-z([]|[$^{]/i.test(said)
+    ? undefined
+    : said
+        .replace(/\*\*|`/g, "")
+        .replace(/\s+/g, " ")
+        .trim();
+}
+
+export interface FormulaMatch {
+  length: number;
+  formula: WrittenFormula;
+  /** What stood between the formula and its words. */
+  between: string;
+}
+
+function withWords(source: Source, { length, latex }: Span): FormulaMatch {
+  const [written = "", inside] = latex.split(/<\/?say>/);
+  const formula = { latex: written.trim(), said: inside && cleanSaid(inside) };
+  const tag = source.skip(/[\s.,*]/, length, 6);
+  if (!source.has("<say>", tag)) return { length, formula, between: "" };
+  const start = tag + "<say>".length;
+  const { at, found } = source.find(/<\/?say>|\n\n/, start, MAX_SAID_CHARS);
+  if (found !== "</say>") return { length, formula, between: "" };
+  return {
+    length: at + found.length,
+    formula: { ...formula, said: cleanSaid(source.slice(start, at)) },
+    between: source.slice(length, tag).trim(),
+  };
+}
+
+/** The formula that starts at `from`, in any usual delimiter, with the words that follow it. */
+export function formulaAt(source: Source, from = 0): FormulaMatch | undefined {
+  const first = source.char(from);
+  if (first !== "$" && first !== "\\") return undefined;
+  const span =
+    delimited(source, from) ??
+    (first === "$"
+      ? dollars(source, from)
+      : (environment(source, from, MAX_FORMULA_CHARS) ?? bareCommand(source, from)));
+  return span?.latex.trim() ? withWords(source, span) : undefined;
+}
