@@ -19,11 +19,13 @@ export interface PreparedPage {
   usesModel: boolean;
   /** A JPEG in base64, for the phone to keep. */
   image?: string;
-  /** What `work` emits may be read aloud at once. What `unheard` emits only shows that work goes on. */
-  read(work: Work, unheard: Work): Promise<Reading>;
+  read(work: Work): Promise<Reading>;
 }
 
 type ReadyPart = Exclude<Part, { kind: "picture" }> | { kind: "picture"; jpeg: Buffer };
+
+/** For work whose sentences are not to be read aloud as they come. */
+export const unheard = (work: Work): Work => ({ ...work, emit: () => undefined });
 
 export async function preparePdfPage(
   source: Source,
@@ -53,10 +55,10 @@ async function readyPicture(path: string, language: string): Promise<ReadyPart[]
   }
 }
 
-async function readPart(part: ReadyPart, language: string, unheard: Work): Promise<Omit<Reading, "text">> {
+async function readPart(part: ReadyPart, language: string, work: Work): Promise<Omit<Reading, "text">> {
   if (part.kind === "blocks") return part;
   if (part.kind === "markdown") return readMarkdown(part.markdown, language);
-  return writeReading(unheard, altTextPrompt(part.jpeg, language));
+  return writeReading(unheard(work), altTextPrompt(part.jpeg, language));
 }
 
 export async function prepareParts(parts: Part[], page: number, language: string): Promise<PreparedPage> {
@@ -65,11 +67,11 @@ export async function prepareParts(parts: Part[], page: number, language: string
     ready.push(...(part.kind === "picture" ? await readyPicture(part.path, language) : [part]));
   return {
     usesModel: ready.some(({ kind }) => kind === "picture"),
-    async read(work, unheard) {
+    async read(work) {
       const blocks: Block[] = [];
       const marks: Pick<Reading, "truncated" | "warnings"> = {};
       for (const part of ready) {
-        const reading = await readPart(part, language, unheard);
+        const reading = await readPart(part, language, work);
         if (reading.truncated) marks.truncated = true;
         // The other warnings are advice on holding a camera.
         if (reading.warnings?.includes("unreadable")) marks.warnings = ["unreadable"];

@@ -1,13 +1,10 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
-import type { DocumentPage, Reading } from "@/contract/results";
+import type { DocumentPage } from "@/contract/results";
 import { inParallel } from "@/server/services/inParallel";
 import { RelayError } from "@/server/services/relayError";
 import type { Work } from "@/server/services/work";
 import { PageCharges } from "./pageCharges";
-import type { PreparedPage } from "./pages";
-
-/** Progress is repeated after this many unheard sentences, so that a slow model is not taken for a stalled one. */
-const SENTENCES_PER_REPORT = 5;
+import { type PreparedPage, unheard } from "./pages";
 
 type Prepare = (page: number, signal: AbortSignal) => Promise<PreparedPage>;
 
@@ -19,13 +16,9 @@ export async function readPages(
 ): Promise<{ pages: DocumentPage[]; paused: boolean }> {
   const charges = new PageCharges(work);
   let done = 0;
-  let unheardSentences = 0;
   let firstPrepared: Promise<PreparedPage> | undefined;
 
   const report = () => work.emit({ event: "progress", data: { done, total: numbers.length } });
-  const noteUnheard = () => {
-    if (++unheardSentences % SENTENCES_PER_REPORT === 0) report();
-  };
 
   const prepareFirstAlone: Prepare = async (page, signal) => {
     if (!firstPrepared) return (firstPrepared = prepare(page, signal));
@@ -43,11 +36,7 @@ export async function readPages(
     try {
       prepared = await charges.admit(() => prepareFirstAlone(page, signal));
       if (!prepared) return null;
-      const unheard = { ...work, signal, emit: noteUnheard };
-      const reading: Reading = await prepared.read(
-        page === numbers[0] ? { ...work, signal } : unheard,
-        unheard,
-      );
+      const reading = await prepared.read({ ...(page === numbers[0] ? work : unheard(work)), signal });
       return { number: page, ...reading, image: prepared.image };
     } catch (error) {
       if (signal.aborted || !(error instanceof RelayError)) throw error;

@@ -1,11 +1,17 @@
 import { imageOf, type Pixels } from "./picture";
 
-/** The coarse scale finds print, even badly out of focus, at little cost. The fine one finds thin pencil. */
-const SCALES = [200, 800];
+/**
+ * The coarse scale finds print, even badly out of focus, at little cost. The fine one finds thin pencil. No noise
+ * passes `sureMark` at its scale, so a full page cannot be taken for a noisy one.
+ */
+const SCALES = [
+  { side: 200, sureMark: 6 },
+  { side: 800, sureMark: 24 },
+];
 /** How far away a pixel's surroundings are sampled: just beyond a stroke's width. */
 const REACH = 3;
-/** In levels out of 255. The bar rises with the noise, but not so far that a full page could pass for noise. */
-const MARK = { least: 5, timesNoise: 6, most: 24 };
+/** How far a mark stands out, in levels out of 255. */
+const MARK = { least: 4, timesNoise: 6 };
 /** Fewer marked samples than a single small digit leaves. */
 const SPECKS = 18;
 
@@ -27,22 +33,22 @@ function contrastHistogram({ data, width, height }: Pixels): Uint32Array {
   return counts;
 }
 
-function hasMarks(pixels: Pixels): boolean {
+function hasMarks(pixels: Pixels, sureMark: number): boolean {
   const counts = contrastHistogram(pixels);
   const above = (level: number) => counts.subarray(level + 1).reduce((sum, count) => sum + count, 0);
   const half = above(-1) / 2;
   const noise = counts.findIndex((_, level) => above(level) <= half);
-  return above(Math.min(MARK.most, Math.max(MARK.least, noise * MARK.timesNoise))) > SPECKS;
+  return above(Math.min(sureMark, Math.max(MARK.least, noise * MARK.timesNoise))) > SPECKS;
 }
 
 /** Whether there is nothing but paper, light and noise. In doubt it says no, which only costs a request. */
 export async function isBlank(pixels: Pixels): Promise<boolean> {
-  for (const side of SCALES) {
+  for (const { side, sureMark } of SCALES) {
     const { data, info } = await imageOf(pixels)
       .resize(side, side, { fit: "inside", kernel: "linear" })
       .raw()
       .toBuffer({ resolveWithObject: true });
-    if (hasMarks({ data, width: info.width, height: info.height })) return false;
+    if (hasMarks({ data, width: info.width, height: info.height }, sureMark)) return false;
   }
   return true;
 }

@@ -1,23 +1,33 @@
 import { Worker } from "node:worker_threads";
 import workerpool from "workerpool";
+import type { ErrorBody } from "@/contract/errors";
 import { documentError } from "@/server/services/documents/errors";
 import type { Source } from "@/server/services/documents/parsed";
 import { RelayError } from "@/server/services/relayError";
 import { openDocument } from "./openDocument";
 import { renderPdfPage, warmPdf } from "./pdf";
 
-/** A parser's own message can quote the file, so it stays here. */
-function refuse(error: unknown): never {
-  if (error instanceof RelayError) throw error;
-  throw documentError(error instanceof RangeError ? "too_complex" : "damaged_file");
+export interface Tasks {
+  open: typeof openDocument;
+  render: typeof renderPdfPage;
 }
 
-const tasks = {
-  warm: warmPdf,
-  open: (source: Source) => openDocument(source).catch(refuse),
-  render: (source: Source, page: number) => renderPdfPage(source, page).catch(refuse),
-};
-export type Tasks = typeof tasks;
+/** A thrown error would lose its class and its body on the way out of the worker. */
+export type Outcome<Result> = { result: Result } | { refusal: ErrorBody };
+
+async function outcomeOf<Result>(task: Promise<Result>): Promise<Outcome<Result>> {
+  try {
+    return { result: await task };
+  } catch (error) {
+    if (error instanceof RelayError) return { refusal: error.body };
+    // A parser's own message can quote the file, so it stays here.
+    return { refusal: documentError(error instanceof RangeError ? "too_complex" : "damaged_file").body };
+  }
+}
 
 new Worker(require.resolve("./memoryGuard.ts")).unref();
-workerpool.worker(tasks);
+workerpool.worker({
+  warm: warmPdf,
+  open: (source: Source) => outcomeOf(openDocument(source)),
+  render: (source: Source, page: number) => outcomeOf(renderPdfPage(source, page)),
+});

@@ -3,11 +3,15 @@ import { type Document, DOMImplementation, type Element, XMLSerializer } from "@
 import { strToU8, type Zippable, zipSync } from "fflate";
 import { type OfficeContentNode, parseOffice } from "officeparser";
 import { documentError } from "@/server/services/documents/errors";
+import { restateEquations } from "./equations";
 import type { OfficeFile } from "./officeFile";
 import { all, ancestor, attribute, builder, child, replace } from "./xml";
 
 /** The link of a drawing that has alt text and no picture. */
 export const NO_PICTURE = "no-picture";
+
+/** The link of shapes that are all that a slide shows. It names a part that no file has. */
+export const LOST_PICTURE = "lost/picture";
 
 /** The link from a drawing to its chart, diagram or picture. */
 export function graphicLink(drawing: Element): string | undefined {
@@ -42,9 +46,11 @@ export class Restated {
 
   add(name: string, from: string, restate?: (xml: Document) => void): void {
     const xml = this.original.xml(from);
-    if (!xml) throw documentError("damaged_file");
+    // officeparser knows elements by their usual prefixes, and would find a part with any other to be empty.
+    if (!xml || !["w", "p"].includes(xml.documentElement?.prefix ?? "")) throw documentError("damaged_file");
     chooseAlternatives(xml);
     dropDecorations(xml);
+    restateEquations(xml);
     restate?.(xml);
     this.put(name, xml);
   }
@@ -52,7 +58,8 @@ export class Restated {
   /** Every link is offered as a picture's, so that charts and diagrams keep their place too. See `partOf`. */
   addLinks(name: string, from: string): void {
     const xml = new DOMImplementation().createDocument(null, "Relationships");
-    for (const { id, part } of [...this.original.links(from), { id: NO_PICTURE, part: NO_PICTURE }]) {
+    const marks = [NO_PICTURE, LOST_PICTURE].map((id) => ({ id, part: id }));
+    for (const { id, part } of [...this.original.links(from), ...marks]) {
       const link = { Id: id, Type: "relationships/image", Target: encodeURIComponent(part) };
       xml.documentElement?.appendChild(builder(xml)("Relationship", link));
     }

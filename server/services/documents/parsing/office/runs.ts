@@ -1,11 +1,12 @@
 import type { OfficeContentNode as OfficeNode } from "officeparser";
+import { tidyLatex } from "./equations";
 import { joined, type Piece, pieceOf, plain, type Written } from "./piece";
 import { scripted } from "./scripts";
 
 const scriptOf = ({ formatting }: OfficeNode) =>
   formatting?.superscript ? "^" : formatting?.subscript ? "_" : undefined;
 
-const latexOf = ({ text = "" }: OfficeNode) => text.replace(/\s+/g, " ").trim();
+const latexOf = ({ text = "" }: OfficeNode) => tidyLatex(text);
 
 /** Word cuts text into runs at will, even inside an exponent. */
 export function mergedRuns(runs: OfficeNode[]): OfficeNode[] {

@@ -4,7 +4,7 @@ import { LIMITS } from "@/contract/limits";
 import { documentError } from "@/server/services/documents/errors";
 import { listNumber } from "./listNumbers";
 import type { OfficeFile } from "./officeFile";
-import { graphicLink, NO_PICTURE, Restated } from "./restated";
+import { graphicLink, LOST_PICTURE, NO_PICTURE, Restated } from "./restated";
 import { scripted } from "./scripts";
 import { all, attribute, type Build, builder, child, insertAfter, prepend, replace } from "./xml";
 
@@ -24,6 +24,23 @@ function placeholderOf(shape: Element): string | undefined {
 }
 
 const run = (build: Build, text: string) => build("a:r", {}, build("a:t", {}, text));
+
+const picture = (build: Build, link: string, descr = "") =>
+  build(
+    "p:pic",
+    {},
+    build("p:nvPicPr", {}, build("p:cNvPr", { descr })),
+    build("a:blip", { "r:embed": link }),
+  );
+
+/** A slide that is only a background picture, as some programs export them, or only drawn shapes, is not blank. */
+function restateWordless(xml: Document): void {
+  if (all(xml, "p:pic", "m:oMath").length > 0 || all(xml, "a:t").some((text) => text.textContent?.trim()))
+    return;
+  const drawn = all(xml, "p:sp", "p:cxnSp").some((shape) => !placeholderOf(shape));
+  const link = all(xml, "p:bg").map(graphicLink)[0] ?? (drawn ? LOST_PICTURE : undefined);
+  if (link) all(xml, "p:spTree")[0]?.appendChild(picture(builder(xml), link));
+}
 
 function labelOf(count: number, format: string): string {
   const number = listNumber(count, format);
@@ -55,10 +72,7 @@ function restateGraphics(xml: Document, build: Build): void {
     const [table] = holder.nodeName === "p:graphicFrame" ? all(holder, "a:tbl") : [];
     const drawn = holder.nodeName === "p:graphicFrame" && !table ? holder : child(holder, "p:spPr");
     const link = drawn && graphicLink(drawn);
-    if (link || descr) {
-      const name = build("p:nvPicPr", {}, build("p:cNvPr", { descr }));
-      insertAfter(holder, [build("p:pic", {}, name, build("a:blip", { "r:embed": link ?? NO_PICTURE }))]);
-    }
+    if (link || descr) insertAfter(holder, [picture(build, link ?? NO_PICTURE, descr)]);
     const equations = all(table, "a14:m");
     for (const equation of equations) replace(equation, [run(build, MOVED_EQUATION)]);
     const paragraphs = equations.map((equation) => build("a:p", {}, run(build, MOVED_EQUATION), equation));
@@ -109,7 +123,10 @@ export async function parseSlides(file: OfficeFile, main: string): Promise<Slide
   copy.add("ppt/presentation.xml", main);
   for (const [index, part] of order.entries()) {
     const name = `ppt/slides/slide${index + 1}.xml`;
-    copy.add(name, part, (xml) => restate(xml, ["body", "obj"]));
+    copy.add(name, part, (xml) => {
+      restate(xml, ["body", "obj"]);
+      restateWordless(xml);
+    });
     copy.addLinks(name, part);
     const notes = file.linked(part, "notesSlide");
     if (notes) copy.add(`ppt/notesSlides/notesSlide${index + 1}.xml`, notes, (xml) => restate(xml, []));

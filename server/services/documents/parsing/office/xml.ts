@@ -8,6 +8,11 @@ export const all = (parent: Parent, ...names: string[]): Element[] =>
 
 const isElement = (node: Node | null): node is Element => node?.nodeType === 1;
 
+export const children = (parent: Element, ...names: string[]): Element[] =>
+  Array.from(parent.childNodes)
+    .filter(isElement)
+    .filter(({ nodeName }) => names.includes(nodeName));
+
 /** Follows a path of direct children. */
 export function child(parent: Element | undefined, name: string, ...deeper: string[]): Element | undefined {
   let node = parent?.firstChild ?? null;
@@ -40,6 +45,7 @@ export const byAttribute = (elements: Element[], name: string) =>
 const SCHEMAS = "http://schemas.openxmlformats.org";
 const NAMESPACES: Record<string, string> = {
   a: `${SCHEMAS}/drawingml/2006/main`,
+  m: `${SCHEMAS}/officeDocument/2006/math`,
   p: `${SCHEMAS}/presentationml/2006/main`,
   r: `${SCHEMAS}/officeDocument/2006/relationships`,
   w: `${SCHEMAS}/wordprocessingml/2006/main`,
