@@ -1,22 +1,20 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { after, afterEach, before, describe, it } from "node:test";
-import { HEADERS, ROUTES } from "@/contract/routes";
 import { startFakeRelay } from "@/dev/fakeRelay";
 import { ownDatabase } from "@/dev/relay/ownDatabase";
 import { loopbackEnv } from "@/dev/relay/relayProcess";
 import { ANSWER, startAiServer } from "@/test/server/support/aiServer";
-import { post } from "@/test/server/support/relayClient";
+import { post, send } from "@/test/server/support/relayClient";
 
 describe("the dev relay", () => {
   let relay;
-  const postJson = (path, body) =>
-    fetch(relay.url + path, {
+  const order = (fault) =>
+    fetch(`${relay.url}/dev/fault`, {
       method: "POST",
-      headers: { "Content-Type": "application/json", [HEADERS.installId]: randomUUID() },
-      body: JSON.stringify(body),
+      headers: { "Content-Type": "application/json" },
+      body: JSON.stringify(fault),
     });
-  const order = (fault) => postJson("/dev/fault", fault);
   const statusOf = async (route, ask) => (await post(relay.url, route, ask)).status;
 
   before(async () => {
@@ -75,7 +73,7 @@ describe("the dev relay", () => {
 
   it("drops a stream after its first chunks", async () => {
     await order({ fault: "drop" });
-    const { body } = await postJson(ROUTES.chat.path, { messages: [{ role: "user", text: "Hello" }] });
+    const { body } = await send(relay.url, "chat");
     let received = "";
     await assert.rejects(async () => {
       for await (const text of body.pipeThrough(new TextDecoderStream())) received += text;

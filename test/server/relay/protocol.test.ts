@@ -4,8 +4,8 @@ import { describe, it } from "node:test";
 import { streamEventSchema } from "@/contract/events";
 import { HEADERS, ROUTES } from "@/contract/routes";
 import { OPENAPI_FILE, openApiText } from "@/scripts/buildOpenApi";
-import { ANSWER, says } from "@/test/server/support/aiServer";
-import { PASSAGE, ROUTE_NAMES } from "@/test/server/support/relayClient";
+import { ANSWER, says, write } from "@/test/server/support/aiServer";
+import { PASSAGE, ROUTE_NAMES, send } from "@/test/server/support/relayClient";
 import { relayRig } from "@/test/server/support/relayRig";
 
 const CARD = `<card passage="3"><question>What makes energy?</question><answer>Mitochondria.</answer>
@@ -46,6 +46,16 @@ describe("the protocol", () => {
     const chunks = events.filter(({ event }) => event === undefined).map(({ data }) => data.text);
     assert.deepEqual(chunks, ["Plants make sugar from light.", " They give off oxygen."]);
     assert.equal(body.text, ANSWER);
+  });
+
+  it("sends the first sentence while the model is still writing", async () => {
+    const relay = await rig.start();
+    const response = send(relay.url, "chat");
+    const { res } = await rig.ai.holdNextCall();
+    write(res, ANSWER);
+    const reader = (await response).body.pipeThrough(new TextDecoderStream()).getReader();
+    assert.match((await reader.read()).value, /^data: .*Plants make sugar from light\./);
+    await reader.cancel();
   });
 
   it("gives the tutor its own prompt and the language, whatever the client sends", async () => {

@@ -62,9 +62,9 @@ async function bodyOf(route: RouteName, { fields, file, fileName = "upload" }: A
   return form;
 }
 
-/** Sends a valid request to a route, but for what `ask` changes. `body` is the JSON, or a stream's last data. */
-export async function post(url: string, route: RouteName, ask: Ask = {}) {
-  const response = await fetch(url + ROUTES[route].path, {
+/** Sends a valid request to a route, but for what `ask` changes. */
+export async function send(url: string, route: RouteName, ask: Ask = {}) {
+  return fetch(url + ROUTES[route].path, {
     method: "POST",
     headers: {
       [HEADERS.installId]: ask.installId ?? randomUUID(),
@@ -74,6 +74,11 @@ export async function post(url: string, route: RouteName, ask: Ask = {}) {
     body: ask.body ?? (await bodyOf(route, ask)),
     signal: ask.signal,
   });
+}
+
+/** Reads the whole answer. `body` is the JSON, or a stream's last data. */
+export async function post(url: string, route: RouteName, ask?: Ask) {
+  const response = await send(url, route, ask);
   const { status, headers } = response;
   const text = await response.text();
   const events = [];
