@@ -6,13 +6,13 @@ import workerpool, { type Pool, type WorkerPoolOptions } from "workerpool";
  * their output, which can quote a student's file, is dropped.
  */
 export function startProcessPool(script: string, options: WorkerPoolOptions, nodeFlags: string[] = []): Pool {
-  const { PATH, HOME, TMPDIR, NODE_ENV } = process.env;
+  const { env } = process;
   return workerpool.pool(script, {
     ...options,
     workerType: "process",
     forkOpts: {
       execArgv: ["--require", require.resolve("tsx/cjs"), ...nodeFlags],
-      env: { PATH, HOME, TMPDIR, NODE_ENV },
+      env: { PATH: env.PATH, HOME: env.HOME, TMPDIR: env.TMPDIR, NODE_ENV: env.NODE_ENV },
       stdio: ["ignore", "ignore", "ignore", "ipc"],
     },
   });

@@ -42,7 +42,7 @@ export async function inWorker<Name extends keyof Tasks>(
 }
 
 export async function warmDocuments(): Promise<void> {
-  await workers().exec("warm" satisfies keyof Tasks, []);
+  await workers().exec("warm", []);
 }
 
 export async function stopDocuments(): Promise<void> {

@@ -1,4 +1,5 @@
 import type { Block } from "@/contract/blocks";
+import { LIMITS } from "@/contract/limits";
 import { documentError } from "@/server/services/documents/errors";
 import type { Part } from "@/server/services/documents/parsed";
 import { splitSentences } from "@/server/services/reading/sentences";
@@ -6,6 +7,7 @@ import { pageLanguages } from "./language";
 import { PAGE_CHARS, paginate, paragraphSize, type Placed, requireReadableLength } from "./paginate";
 import { LIST_NUMBER, unwrap } from "./unwrap";
 
+const TOO_MANY_LINES = 200 * LIMITS.documentPages;
 /** A dash or a star may be a sign, so only these are taken for bullets and left out. */
 const BULLET = /^\s*[•◦▪]\s*(?=\S)/;
 /** Up to a page of text, ending at a line, a sentence or a word if it can. */
@@ -61,6 +63,7 @@ function blockOf({ text, code }: Paragraph, language: string): Block {
 export function textPages(file: Buffer, asked: string): Part[][] {
   const text = decode(file);
   requireReadableLength(text.length);
+  if (text.split("\n", TOO_MANY_LINES).length === TOO_MANY_LINES) throw documentError("too_many_pages");
   const pages = paginate(text.split("\f").flatMap(paragraphsOf));
   const languages = pageLanguages(pages, asked);
   return pages.map((page, index) => {

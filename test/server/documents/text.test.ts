@@ -1,0 +1,107 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import fc from "fast-check";
+import { refusal } from "@/test/server/vision/upload";
+import { outline, read } from "./read";
+
+const firstPage = async (text, request?) => (await read(text, request)).result.pages[0];
+
+const NOTES = `Week 3
+
+The membrane lets some molecules through and keeps others out, so
+that the inside of the cell stays steady. Biologists call it semi-
+permeable.
+
+3. Weigh the sample before and after it has soaked overnight in the
+   salt water.
+b) Dry it.
+• Wear gloves.
+
+Roses are red
+Violets are blue
+`;
+
+test("wrapped lines are joined, while verse and list numbers are kept, all for free", async () => {
+  const { result, events, meter, prompts } = await read(NOTES, { maxRequests: 0 }, { left: 1 });
+  assert.deepEqual(outline(result.pages[0]), [
+    "paragraph: Week 3",
+    "paragraph: The membrane lets some molecules through and keeps others out, so that the inside of the cell stays steady. Biologists call it semi-permeable.",
+    "list 0: 3. Weigh the sample before and after it has soaked overnight in the salt water.",
+    "list 0: b) Dry it.",
+    "list 0: Wear gloves.",
+    "paragraph: Roses are red",
+    "paragraph: Violets are blue",
+  ]);
+  assert.equal(
+    events("message")
+      .map(({ text }) => text)
+      .join(""),
+    result.text,
+  );
+  assert.deepEqual([meter.charged, prompts.length], [0, 0]);
+});
+
+test("line endings, trailing spaces and a byte order mark change nothing", async () => {
+  const saved = [`\ufeff${NOTES}`, ...["\r\n", "\r", " \t\n"].map((end) => NOTES.replaceAll("\n", end))];
+  for (const text of saved) assert.deepEqual(await firstPage(text), await firstPage(NOTES));
+});
+
+test("nothing is taken for Markdown, and no sign is lost", async () => {
+  const bit = fc.constantFrom(
+    "# ",
+    "2*3*4",
+    "__init__",
+    "$x$",
+    "<figure>",
+    "- ",
+    "1. ",
+    "|",
+    "%PDF-1.4 ",
+    "\\",
+    "Dr. ",
+    "\n",
+    "\n\n",
+    "a long run of words ",
+    "水。",
+  );
+  const squeezed = (text) => text.replace(/\s/g, "");
+  const keeps = fc.asyncProperty(fc.array(bit, { size: "medium" }), async (bits) => {
+    const text = `Notes ${bits.join("")}`;
+    assert.equal(squeezed((await read(text)).result.text), squeezed(text));
+  });
+  await fc.assert(keeps, { seed: 1, numRuns: 40 });
+});
+
+test("a program keeps its lines and indentation", async () => {
+  const { blocks } = await firstPage("def twice(x):\n    return 2*x\n");
+  assert.deepEqual(blocks, [
+    { type: "code", sentences: [{ text: "def twice(x):" }, { text: "    return 2*x" }] },
+  ]);
+});
+
+test("pages end at a form feed or after a pageful of whole sentences, and keep their numbers", async () => {
+  const text = `Cover\f${Array.from({ length: 300 }, (_, at) => `This is sentence number ${at}.`).join(" ")}`;
+  const { pages, pageCount } = (await read(text)).result;
+  assert.deepEqual([pageCount, pages[0].text], [4, "Cover"]);
+  assert.match(pages[2].text, /^This is .*\d\.$/);
+  assert.deepEqual(await firstPage(text, { pages: "3" }), pages[2]);
+});
+
+test("text in another language is marked for that language's voice", async () => {
+  assert.equal((await firstPage(NOTES, { language: "es" })).blocks[0].language, "en");
+  assert.equal((await firstPage(NOTES, { language: "en-GB" })).blocks[0].language, undefined);
+});
+
+test("an empty file is one blank page", async () => {
+  assert.deepEqual(await firstPage(""), { number: 1, text: "", blocks: [], warnings: ["blank"] });
+});
+
+test("other files are refused by their cause", async () => {
+  for (const bytes of [Buffer.from("café", "latin1"), Buffer.from("\ufeffcafé", "utf16le")]) {
+    await assert.rejects(read(bytes), refusal("unsupported_media", "not_utf8"));
+  }
+  for (const bytes of ["ID3\x03\0\0", "{\\rtf1 Hello}"]) {
+    await assert.rejects(read(bytes), refusal("unsupported_media", "not_document"));
+  }
+  await assert.rejects(read("Page\f".repeat(2001)), refusal("too_large", "too_many_pages"));
+});
