@@ -55,8 +55,9 @@ test("equations are kept as PowerPoint saves them, in a shape or a table", async
 test("a chart gives its data, a diagram its words, and a bare drawing is not called blank", async () => {
   const points = (...values) =>
     values.map((value, at) => `<c:pt idx="${at}"><c:v>${value}</c:v></c:pt>`).join("");
-  const chart = `<c:chart><c:title>${line("Rainfall")}</c:title><c:ser><c:tx>${points("mm")}</c:tx>
-    <c:cat>${points("May", "June")}</c:cat><c:val>${points("4.4000000000000004", 7)}</c:val></c:ser></c:chart>`;
+  const chart = `<c:chart><c:title>${line("Rainfall")}</c:title><c:ser><c:tx>${points("Share")}</c:tx>
+    <c:cat><c:formatCode>m/d/yyyy</c:formatCode>${points(45413, 45444)}</c:cat>
+    <c:val><c:formatCode>0%</c:formatCode>${points("0.044000000000000004", 0.07)}</c:val></c:ser></c:chart>`;
   const file = pptx(
     [
       { content: frame('<c:chart r:id="../charts/chart1.xml"/>'), linked: ["../charts/chart1.xml"] },
@@ -79,9 +80,9 @@ test("a chart gives its data, a diagram its words, and a bare drawing is not cal
   ] = (await read(file)).result.pages;
   assert.equal(figure.sentences[0].text, "Rainfall");
   assert.deepEqual(cellsOf(figure.table), [
-    ["", "mm"],
-    ["May", "4.4"],
-    ["June", "7"],
+    ["", "Share"],
+    ["2024-05-01", "4.4%"],
+    ["2024-06-01", "7%"],
   ]);
   assert.deepEqual(others.map(outline), [
     ["list 0: Egg", "list 0: Larva"],

@@ -18,7 +18,8 @@ b) Dry it.
 • Wear gloves.
 
 Roses are red
-Violets are blue
+Violets are blue, and so is the sea in June
+Sugar is sweet
 `;
 
 test("wrapped lines are joined, while verse and list numbers are kept, all for free", async () => {
@@ -30,7 +31,8 @@ test("wrapped lines are joined, while verse and list numbers are kept, all for f
     "list 0: b) Dry it.",
     "list 0: Wear gloves.",
     "paragraph: Roses are red",
-    "paragraph: Violets are blue",
+    "paragraph: Violets are blue, and so is the sea in June",
+    "paragraph: Sugar is sweet",
   ]);
   assert.equal(
     events("message")
@@ -41,8 +43,12 @@ test("wrapped lines are joined, while verse and list numbers are kept, all for f
   assert.deepEqual([meter.charged, prompts.length], [0, 0]);
 });
 
-test("line endings, trailing spaces and a byte order mark change nothing", async () => {
-  const saved = [`\ufeff${NOTES}`, ...["\r\n", "\r", " \t\n"].map((end) => NOTES.replaceAll("\n", end))];
+test("line endings, odd spaces and a byte order mark change nothing", async () => {
+  const saved = [
+    `\ufeff${NOTES}`,
+    NOTES.replaceAll(" ", "\u00a0"),
+    ...["\r\n", "\r", " \t\n"].map((end) => NOTES.replaceAll("\n", end)),
+  ];
   for (const text of saved) assert.deepEqual(await firstPage(text), await firstPage(NOTES));
 });
 
@@ -90,6 +96,7 @@ test("pages end at a form feed or after a pageful of whole sentences, and keep t
 test("text in another language is marked for that language's voice", async () => {
   assert.equal((await firstPage(NOTES, { language: "es" })).blocks[0].language, "en");
   assert.equal((await firstPage(NOTES, { language: "en-GB" })).blocks[0].language, undefined);
+  assert.equal((await firstPage("住户通知")).blocks[0].language, "zh-Hans");
 });
 
 test("an empty file is one blank page", async () => {

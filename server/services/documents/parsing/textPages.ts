@@ -1,7 +1,9 @@
 import type { Block } from "@/contract/blocks";
+import { baseLanguage } from "@/contract/languages";
 import { LIMITS } from "@/contract/limits";
 import { documentError } from "@/server/services/documents/errors";
 import type { Part } from "@/server/services/documents/parsed";
+import { languageByScript } from "@/server/services/reading/language";
 import { splitSentences } from "@/server/services/reading/sentences";
 import { pageLanguages } from "./language";
 import { PAGE_CHARS, paginate, paragraphSize, type Placed, requireReadableLength } from "./paginate";
@@ -61,17 +63,22 @@ function blockOf({ text, code }: Paragraph, language: string): Block {
 
 /** Plain text is not Markdown: every sign in it is kept as it was typed. A form feed starts a page. */
 export function textPages(file: Buffer, asked: string): Part[][] {
-  const text = decode(file);
-  requireReadableLength(text.length);
+  const typed = decode(file);
+  requireReadableLength(typed.length);
+  // Neither change can be seen, but both bear on where lines and sentences end.
+  const text = typed.normalize().replaceAll("\u00a0", " ");
   if (text.split("\n", TOO_MANY_LINES).length === TOO_MANY_LINES) throw documentError("too_many_pages");
   const pages = paginate(text.split("\f").flatMap(paragraphsOf));
   const languages = pageLanguages(pages, asked);
   return pages.map((page, index) => {
-    const language = languages[index];
-    const blocks = page.map((paragraph) => ({
-      ...blockOf(paragraph, language ?? asked),
-      ...(language && { language }),
-    }));
+    const usual = languages[index] ?? asked;
+    const blocks = page.map((paragraph) => {
+      const language = languageByScript(paragraph.text, [usual, asked]) ?? usual;
+      return {
+        ...blockOf(paragraph, language),
+        ...(baseLanguage(language) !== baseLanguage(asked) && { language }),
+      };
+    });
     return [{ kind: "blocks", blocks }];
   });
 }

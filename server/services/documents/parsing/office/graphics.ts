@@ -20,26 +20,39 @@ const textIn = (element: Element | undefined) =>
     .map((text) => text.textContent)
     .join("");
 
-/** A chart's cached cells, by their place. It leaves out empty ones. */
-function pointsOf(series: Element | undefined, ...names: string[]): Map<number, string> {
-  const points = all(all(series, ...names)[0], "c:pt");
-  // Where labels have several levels, the finest comes first, and is the one to keep.
-  return new Map(points.reverse().map((point) => [Number(attribute(point, "idx")), textIn(point)]));
+const DAY_MS = 86_400_000;
+
+/** A chart stores a date as a count of days, 25% as 0.25, and 4.4 as 4.4000000000000004. */
+function shown(stored: string, format: string, dayZero: number): string {
+  const value = Number(stored || NaN);
+  if (!format || !Number.isFinite(value)) return stored;
+  const codes = format.replace(/"[^"]*"|\[[^\]]*\]|\\./g, "");
+  if (/[dy]|mmm/i.test(codes)) return new Date(dayZero + value * DAY_MS).toJSON()?.slice(0, 10) ?? stored;
+  const [scale, unit] = codes.includes("%") ? [100, "%"] : [1, ""];
+  return `${Number((value * scale).toPrecision(15))}${unit}`;
 }
 
-/** Spreadsheets store 4.4 as 4.4000000000000004. */
-const tidy = (value = "") =>
-  /^-?\d+\.\d{10,}(?:E-?\d+)?$/.test(value) ? `${Number(Number(value).toPrecision(12))}` : value;
+/** A chart's cached cells, by their place. It leaves out empty ones. */
+function pointsOf([cells]: Element[], dayZero: number): Map<number, string> {
+  const format = all(cells, "c:formatCode")[0]?.textContent ?? "";
+  // Where labels have several levels, the finest comes first, and is the one to keep.
+  const points = all(cells, "c:pt").reverse();
+  return new Map(
+    points.map((point) => [Number(attribute(point, "idx")), shown(textIn(point), format, dayZero)]),
+  );
+}
 
 function chartTable(chart: Document): Piece[] {
   const series = all(chart, "c:ser");
+  const from1904 = attribute(all(chart, "c:date1904")[0], "val") === "1";
+  const dayZero = Date.parse(from1904 ? "1904-01-01" : "1899-12-30");
   const rows = new Map<string, string[]>();
   for (const [column, one] of series.entries()) {
-    const labels = pointsOf(one, "c:cat", "c:xVal");
-    for (const [place, value] of [...pointsOf(one, "c:val", "c:yVal")].reverse()) {
-      const label = tidy(labels.get(place) ?? `${place + 1}`);
+    const labels = pointsOf(all(one, "c:cat", "c:xVal"), dayZero);
+    for (const [place, value] of [...pointsOf(all(one, "c:val", "c:yVal"), dayZero)].reverse()) {
+      const label = labels.get(place) ?? `${place + 1}`;
       const row = rows.get(`${place} ${label}`) ?? [label];
-      row[column + 1] = tidy(value);
+      row[column + 1] = value;
       rows.set(`${place} ${label}`, row);
     }
   }
