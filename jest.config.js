@@ -8,11 +8,16 @@ const ES_MODULES = [
   "yocto-queue",
   "quick-lru",
   "nanoevents",
+  "react-error-boundary",
 ];
 
 const shared = (platform) => ({
   roots: ["<rootDir>/test"],
-  moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+  moduleNameMapper: {
+    "^@/(.*)$": "<rootDir>/$1",
+    // Metro takes this entry from the package's "react-native" field, which Jest does not read.
+    "^(react-native-gesture-handler)/(ReanimatedSwipeable)$": "$1/src/components/$2",
+  },
   transform: {
     "\\.[jt]sx?$": [
       "babel-jest",
