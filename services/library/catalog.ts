@@ -1,0 +1,66 @@
+import { createStore } from "zustand/vanilla";
+import { KINDS, type Kind } from "@/utils/records/items";
+import { parseKey, type Entry } from "./entries";
+
+export type Shelves = { readonly [K in Kind]: readonly Entry<K>[] };
+
+const newestFirst = (a: Entry, b: Entry) => b.order - a.order || (a.id < b.id ? -1 : 1);
+
+/** Every item's entry, in memory, by id and in list order. */
+export class Catalog {
+  private readonly byId = new Map<string, Entry>();
+  readonly shelves = createStore<Shelves>(() => ({
+    course: [],
+    capture: [],
+    recording: [],
+    conversation: [],
+  }));
+
+  /** Starts again from these keys, and returns those that a later revision has replaced. */
+  fill(keys: readonly string[]): string[] {
+    const replaced: string[] = [];
+    this.byId.clear();
+    for (const key of keys) {
+      const entry = parseKey(key);
+      if (!entry) continue;
+      const rival = this.byId.get(entry.id);
+      const wins = !rival || entry.revision > rival.revision;
+      if (wins) this.byId.set(entry.id, entry);
+      if (rival) replaced.push(wins ? rival.key : key);
+    }
+    const all = [...this.byId.values()].sort(newestFirst);
+    this.shelves.setState(
+      Object.fromEntries(KINDS.map((kind) => [kind, all.filter((entry) => entry.kind === kind)])),
+    );
+    return replaced;
+  }
+
+  get(id: string): Entry | undefined {
+    return this.byId.get(id);
+  }
+
+  all(): Entry[] {
+    return [...this.byId.values()];
+  }
+
+  put(entry: Entry): void {
+    const shelf = this.shelfWithout(entry);
+    const at = shelf.findIndex((other) => newestFirst(entry, other) < 0);
+    shelf.splice(at < 0 ? shelf.length : at, 0, entry);
+    this.byId.set(entry.id, entry);
+    this.shelves.setState({ [entry.kind]: shelf });
+  }
+
+  drop(entry: Entry): void {
+    const shelf = this.shelfWithout(entry);
+    this.byId.delete(entry.id);
+    this.shelves.setState({ [entry.kind]: shelf });
+  }
+
+  private shelfWithout({ kind, id }: Entry): Entry[] {
+    const shelf: Entry[] = [...this.shelves.getState()[kind]];
+    const old = this.byId.get(id);
+    if (old) shelf.splice(shelf.indexOf(old), 1);
+    return shelf;
+  }
+}
