@@ -1,0 +1,84 @@
+import type { Phrase } from "@/contract/blocks";
+import { plainText } from "@/contract/plainText";
+import type { Core } from "@/services/core";
+import { startOf, type Section } from "@/utils/sections";
+import type { Reader } from "./reader";
+
+interface Watch {
+  /** Who is reading it out, once its first sentence has come. */
+  by?: "voice" | "screenReader" | "nobody";
+  /** That sentence. If it is gone after a failure, an earlier answer has come back in its place. */
+  opening?: Phrase;
+  /** The warnings that have been spoken. */
+  told: Set<string>;
+}
+
+/** Speaks text as it arrives: by the app's voice if auto-read is on, and otherwise through the screen reader. */
+export class Arrivals {
+  attended = false;
+  private readonly watches = new Map<string, Watch>();
+
+  constructor(
+    private readonly core: Core,
+    private readonly reader: Reader,
+  ) {}
+
+  notice(sections: readonly Section[]): void {
+    for (const section of sections) {
+      const { id, phase } = section;
+      const watch = this.watches.get(id);
+      if (phase === "awaited" || phase === "failed") {
+        const withdrawn = watch?.opening && watch.opening !== section.blocks[0]?.sentences[0];
+        if (withdrawn && this.reader.state.getState().place?.section === id) this.reader.cue(null);
+        if (phase === "failed") this.watches.delete(id);
+        else this.watches.set(id, { told: new Set() });
+      } else if (phase === "growing") {
+        this.watches.set(id, this.speak(section, watch ?? { told: new Set() }));
+      } else if (phase === "settled" && watch) {
+        this.finish(section, this.speak(section, watch));
+        this.watches.delete(id);
+      }
+    }
+  }
+
+  private speak(section: Section, watch: Watch): Watch {
+    if (!watch.by && section.blocks.length > 0) {
+      watch.by = this.begin(section);
+      watch.opening = section.blocks[0]?.sentences[0];
+      if (watch.by === "voice") watch.told = new Set(section.warnings);
+      this.warn(section, watch);
+      if (watch.by === "screenReader") this.core.narrator.announce(firstSentence(section));
+    }
+    this.warn(section, watch);
+    return watch;
+  }
+
+  private begin(section: Section): Watch["by"] {
+    const { place, playing } = this.reader.state.getState();
+    const here = place?.section === section.id;
+    if (here && playing && place.block === 0 && place.sentence === 0) return "voice";
+    if (here) this.reader.cue(null);
+    if (!this.attended || section.hidden) return "nobody";
+    if (!this.core.settings.state.getState().autoRead || this.core.narrator.recording) return "screenReader";
+    this.reader.play(startOf(section.id), { asked: false });
+    return "voice";
+  }
+
+  private warn(section: Section, { told }: Watch): void {
+    if (!this.attended || section.hidden) return;
+    for (const warning of section.warnings) {
+      if (!told.has(warning)) this.core.narrator.say(warning);
+      told.add(warning);
+    }
+  }
+
+  private finish(section: Section, { by }: Watch): void {
+    if (by !== "screenReader" || !this.attended) return;
+    const rest = [plainText(section.blocks).slice(firstSentence(section).length), ...section.notes]
+      .join("\n")
+      .trim();
+    if (rest) this.core.narrator.announce(rest);
+  }
+}
+
+const firstSentence = ({ blocks }: Section) => blocks[0]?.sentences[0]?.text ?? "";
