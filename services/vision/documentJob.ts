@@ -1,0 +1,70 @@
+import { toByteArray } from "base64-js";
+import type { StreamEvent } from "@/contract/events";
+import { rangesOf } from "@/contract/pageRanges";
+import type { Core } from "@/services/core";
+import { defineJob } from "@/services/jobs/handler";
+import { savedTextOf } from "@/services/jobs/live";
+import { pathOf } from "@/services/library/folder";
+import type { Change } from "@/services/library/library";
+import { AppError } from "@/utils/failure";
+import { expectPages, isUnread, type Passwords } from "./documents";
+
+/** A file that would take more of the day's requests than this waits for the student to choose its pages. */
+const UNASKED_REQUESTS = 30;
+
+/**
+ * Reads an imported file: its unread pages, or the one page that the job's subject names. Each page is saved as it
+ * arrives, so a failure costs none of those that came.
+ */
+export const readDocumentJob = (core: Core, passwords: Passwords) =>
+  defineJob<"capture">({
+    atOnce: 1,
+    async run({ ref, subject, language, call }) {
+      const { source, pages } = (await core.library.load(ref)).body;
+      if (!source) throw new AppError("gone");
+      const wanted = pages.filter(subject ? (page) => page.id === subject : isUnread);
+      const opened = source.pageCount !== null;
+      if (opened && wanted.length === 0) return () => undefined;
+
+      const saves: Promise<PromiseSettledResult<unknown>[]>[] = [];
+      const onEvent = (event: StreamEvent) => {
+        const change = changeFor(core, event, language);
+        if (change) saves.push(Promise.allSettled([core.library.update(ref, change)]));
+      };
+      const range = opened
+        ? { pages: rangesOf(wanted.flatMap((page) => page.number ?? [])) }
+        : { maxRequests: UNASKED_REQUESTS };
+      const request = { language, password: passwords.get(ref.id), ...range };
+      const { pageCount, requestsNeeded } = await call("readDocument", request, {
+        file: pathOf(ref, source.file),
+        onEvent,
+      });
+      if ((await Promise.all(saves)).flat().some(({ status }) => status === "rejected")) {
+        throw new AppError("save_failed");
+      }
+      return ({ body }) => {
+        body.source = { ...source, pageCount, requestsNeeded: requestsNeeded ?? source.requestsNeeded };
+      };
+    },
+  });
+
+function changeFor(core: Core, { event, data }: StreamEvent, language: string): Change<"capture"> | null {
+  if (event === "document") {
+    return (capture) => {
+      if (capture.body.source) capture.body.source.pageCount = data.pageCount;
+      expectPages(core, capture, data.pages);
+    };
+  }
+  if (event !== "page") return null;
+  return async ({ body }, folder) => {
+    const { number, error, image } = data;
+    const page = body.pages.find((candidate) => candidate.number === number);
+    if (!page) return;
+    page.failure = error;
+    if (error) return;
+    page.description = await folder.write(savedTextOf(data, language));
+    page.check = null;
+    if (image)
+      page.image = await folder.add("jpg", (path) => core.device.files.write(path, toByteArray(image)));
+  };
+}
