@@ -1,0 +1,103 @@
+import { use, useRef, useState, type ReactNode } from "react";
+import { Pressable, StyleSheet, type StyleProp, type View, type ViewStyle } from "react-native";
+import { FocusContext, type ViewRef } from "@/context/focus";
+import { stylesFor, useLook } from "@/context/look";
+import { useServices } from "@/context/services";
+import type { Words } from "@/hooks/useWords";
+import { focusedByKeyboard, PRESS_ON_SPACE, useWebDescription, webProps } from "./web";
+
+/** Something that a screen reader offers beside activating. */
+export interface ControlAction {
+  label: string;
+  run(): void;
+}
+
+export interface PressProps extends Words {
+  onPress(): void;
+  /** Why it cannot be used now. It stays focusable, and says this when pressed. */
+  unavailable?: string;
+  actions?: readonly ControlAction[];
+  ref?: ViewRef;
+  style?: StyleProp<ViewStyle>;
+}
+
+interface ControlProps extends PressProps {
+  /** `text` and `heading` are reading matter, which starts the reader when pressed. */
+  role?: "button" | "radio" | "checkbox" | "switch" | "tab" | "heading" | "text";
+  /** For a radio, checkbox, switch or tab. */
+  chosen?: boolean;
+  level?: number;
+  language?: string;
+  children: ReactNode;
+}
+
+/** The one pressable in the app. It requires a label and a hint, and no style can make it smaller than 48 pt. */
+export function Control(props: ControlProps) {
+  const {
+    label,
+    hint,
+    onPress,
+    unavailable,
+    actions,
+    ref,
+    role = "button",
+    chosen,
+    level,
+    style,
+    children,
+  } = props;
+  const styles = useStyles();
+  const { language } = useLook();
+  const { notices } = useServices();
+  const scope = use(FocusContext);
+  const own = useRef<View>(null);
+  const view = ref ?? own;
+  const [ringed, setRinged] = useState(false);
+  const isText = role === "text" || role === "heading";
+  useWebDescription(view, isText ? "" : (unavailable ?? hint), unavailable !== undefined);
+
+  const press = () => {
+    scope?.remember(view);
+    if (unavailable) notices.warn(unavailable);
+    else onPress();
+  };
+
+  return (
+    <Pressable
+      ref={view}
+      {...(role === "text" ? { accessibilityRole: role } : { role })}
+      {...(role === "tab" ? { "aria-selected": chosen } : { "aria-checked": chosen })}
+      aria-label={label}
+      aria-disabled={unavailable !== undefined}
+      accessibilityHint={unavailable ?? hint}
+      accessibilityLanguage={props.language ?? language}
+      accessibilityActions={actions?.map((action) => ({ name: action.label, label: action.label }))}
+      onAccessibilityAction={({ nativeEvent }) => {
+        scope?.remember(view);
+        actions?.find((action) => action.label === nativeEvent.actionName)?.run();
+      }}
+      onPress={press}
+      onFocus={() => setRinged(focusedByKeyboard(view.current))}
+      onBlur={() => setRinged(false)}
+      style={({ pressed }) => [
+        style,
+        { minHeight: Math.max(Number(StyleSheet.flatten(style)?.minHeight ?? 0), styles.target.minWidth) },
+        styles.target,
+        pressed && styles.pressed,
+        ringed && styles.ringed,
+      ]}
+      {...(role !== "button" && PRESS_ON_SPACE)}
+      {...(isText && webProps({ "aria-label": undefined, "aria-level": level }))}
+    >
+      {children}
+    </Pressable>
+  );
+}
+
+const useStyles = stylesFor(({ ring, size }) =>
+  StyleSheet.create({
+    target: { minWidth: size.target },
+    pressed: { opacity: 0.7 },
+    ringed: ring,
+  }),
+);

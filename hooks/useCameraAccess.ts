@@ -1,0 +1,28 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useRef, useState } from "react";
+import { useCondition, useServices } from "@/context/services";
+
+export type CameraAccess = "checking" | "granted" | "denied" | "failed";
+
+/** Asks for the camera once, and looks again whenever the student comes back, as from the phone's settings. */
+export function useCameraAccess() {
+  const { camera } = useServices().device;
+  const focused = useIsFocused();
+  const foreground = useCondition("foreground");
+  const active = focused && foreground;
+  const asked = useRef(false);
+  const [access, setAccess] = useState<CameraAccess>("checking");
+
+  useEffect(() => {
+    if (!active) return;
+    const check = async (): Promise<CameraAccess> => {
+      if ((await camera.permission()) === "granted") return "granted";
+      if (asked.current) return "denied";
+      asked.current = true;
+      return (await camera.askPermission()) === "granted" ? "granted" : "denied";
+    };
+    check().then(setAccess, () => setAccess("failed"));
+  }, [camera, active]);
+
+  return { access, running: active && access === "granted", fail: () => setAccess("failed") };
+}

@@ -1,0 +1,58 @@
+import { placeOfTurn, turnCount } from "@/services/chat/turns";
+import type { JobView } from "@/services/jobs/jobView";
+import { turnSection } from "@/services/library/contents";
+import { sectionFor } from "@/services/reader/sectionFor";
+import { sheetSchema, type ChatMessage, type Conversation } from "@/utils/records/conversation";
+import type { Section } from "@/utils/sections";
+import { useFiles } from "./useFiles";
+import { useJobs } from "./useJobs";
+import { useRange } from "./useRange";
+import { useReaderState } from "./useReading";
+import { useWords } from "./useWords";
+
+/** A chat opens on its last few turns, which also keeps the newest answer a few swipes from the top. */
+const FIRST_TURNS = 3;
+const MORE_TURNS = 10;
+
+export interface ShownTurn {
+  question: ChatMessage;
+  answer: ChatMessage;
+  section: Section;
+  view: JobView;
+}
+
+/** The turns of a chat that are on the screen. */
+export function useTurns(chat: Conversation) {
+  const { t } = useWords();
+  const jobOf = useJobs(chat);
+  const total = turnCount(chat);
+  const newest = { from: Math.max(0, total - FIRST_TURNS), to: Infinity };
+  const reading = useReaderState(({ place }) =>
+    place && Number(place.section) < total ? Number(place.section) : undefined,
+  );
+  const [range, setRange] = useRange(newest, FIRST_TURNS, reading);
+  const numbers = Array.from(
+    { length: Math.min(range.to, total) - range.from },
+    (_, offset) => range.from + offset,
+  );
+  const names = numbers.map((number) => chat.body.sheets[placeOfTurn(number).sheet]);
+  const sheets = names.map(useFiles(chat, names, sheetSchema));
+
+  const turns = numbers.flatMap((number, index): ShownTurn[] => {
+    const sheet = sheets[index];
+    const [question, answer] = Array.isArray(sheet) ? sheet.slice(placeOfTurn(number).at) : [];
+    if (!question || !answer) return [];
+    const view = jobOf("chat", turnSection(number));
+    return [
+      { question, answer, view, section: sectionFor(t, turnSection(number), answer.answer ?? null, view) },
+    ];
+  });
+
+  return {
+    turns,
+    damaged: sheets.includes("damaged"),
+    showEarlier: range.from > 0 && (() => setRange({ ...range, from: Math.max(0, range.from - MORE_TURNS) })),
+    showLater: range.to < total && (() => setRange({ ...range, to: range.to + MORE_TURNS })),
+    showNewest: () => setRange(range.to < total ? newest : { ...range, to: Infinity }),
+  };
+}
