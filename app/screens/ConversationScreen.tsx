@@ -1,0 +1,90 @@
+import { useState } from "react";
+import { AskingPage } from "@/components/chat/AskingPage";
+import { Turn } from "@/components/chat/Turn";
+import { Button } from "@/components/common/Button";
+import { Title } from "@/components/common/Frame";
+import { Banner, EmptyState } from "@/components/common/States";
+import { ConfirmDelete } from "@/components/items/DeleteItem";
+import { ItemMenu } from "@/components/items/ItemMenu";
+import { ItemScreen } from "@/components/items/ItemScreen";
+import { useReader } from "@/context/reading";
+import { useServices } from "@/context/services";
+import { LIMITS } from "@/contract/limits";
+import { useReaderState, useSections } from "@/hooks/useReading";
+import { useSheet } from "@/hooks/useSheet";
+import type { ScreenProps } from "@/hooks/useStack";
+import { useTurns } from "@/hooks/useTurns";
+import { useWords } from "@/hooks/useWords";
+import { emptyChat, sendMessage } from "@/services/chat/sendMessage";
+import { NEW_CHAT } from "@/services/library/memos";
+import type { Conversation } from "@/utils/records/conversation";
+
+export function ConversationScreen({ route: { params } }: ScreenProps<"Conversation">) {
+  const services = useServices();
+  const [unsaved] = useState(() => emptyChat(services, params.id, params.about ?? null));
+  return (
+    <ItemScreen kind="conversation" params={params} unsaved={unsaved}>
+      {(chat) => <Chat chat={chat} />}
+    </ItemScreen>
+  );
+}
+
+function Chat({ chat }: { chat: Conversation }) {
+  const services = useServices();
+  const { t, words } = useWords();
+  const reader = useReader();
+  const confirmDelete = useSheet();
+  const { turns, damaged, showEarlier, showLater, showNewest } = useTurns(chat);
+  useSections(turns.map(({ section }) => section));
+  const saved = chat.messageCount > 0;
+  const last = turns[turns.length - 1];
+
+  // The page opens on the newest question, unless the reader has a place to show.
+  const hasPlace = useReaderState(({ place }) => place !== null);
+  const [followReader, setFollowReader] = useState(false);
+  if (hasPlace && !followReader) setFollowReader(true);
+
+  const send = async (text: string) => {
+    reader.cue(null);
+    showNewest();
+    await sendMessage(services, chat, text);
+  };
+
+  return (
+    <AskingPage
+      home={last?.section.id}
+      action={
+        saved && (
+          <ItemMenu
+            item={chat}
+            last={{ ...words("items.delete"), icon: "trash-outline", onPress: confirmDelete.open }}
+          />
+        )
+      }
+      composer={{
+        field: words("chat.field"),
+        memoId: saved ? chat.id : NEW_CHAT,
+        maxLength: LIMITS.typedChars,
+        unavailable: last?.view.pending ? t("chat.waitFirst") : undefined,
+        send,
+      }}
+    >
+      <Title>{chat.title || t("chat.new.label")}</Title>
+      {!saved && <EmptyState icon="school-outline" text={t("chat.invitation")} />}
+      {showEarlier && (
+        <Button {...words("chat.earlier")} size="small" icon="arrow-up" onPress={showEarlier} />
+      )}
+      {damaged && <Banner tone="danger" text={t("chat.damaged")} />}
+      {turns.map((turn) => (
+        <Turn
+          key={turn.section.id}
+          chat={chat}
+          turn={turn}
+          reveal={turn === last && !showLater && (turn.view.pending === true || !followReader)}
+        />
+      ))}
+      {showLater && <Button {...words("chat.later")} size="small" icon="arrow-down" onPress={showLater} />}
+      <ConfirmDelete leave sheet={confirmDelete} item={chat} />
+    </AskingPage>
+  );
+}

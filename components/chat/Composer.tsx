@@ -1,0 +1,77 @@
+import { StyleSheet, View } from "react-native";
+import { Button } from "@/components/common/Button";
+import { Field } from "@/components/common/Field";
+import { StatusLine } from "@/components/common/States";
+import { webProps } from "@/components/common/web";
+import { stylesFor, useLook } from "@/context/look";
+import { useServices } from "@/context/services";
+import { useAction } from "@/hooks/useAction";
+import { useDraft } from "@/hooks/useDraft";
+import { useOfflineReason } from "@/hooks/useJobs";
+import { useWords, type Words } from "@/hooks/useWords";
+
+export interface ComposerProps {
+  field: Words;
+  /** Where the draft is kept. */
+  memoId: string;
+  maxLength: number;
+  /** Why nothing can be sent now, other than being offline. */
+  unavailable?: string;
+  send(text: string): Promise<unknown>;
+}
+
+/** A question and its Send button. The text leaves the field only once it is saved. */
+export function Composer({ field, memoId, maxLength, unavailable, send }: ComposerProps) {
+  const styles = useStyles();
+  const { narrow } = useLook();
+  const { t, words } = useWords();
+  const { notices } = useServices();
+  const [draft, setDraft] = useDraft(memoId);
+  const { run } = useAction();
+  const offline = useOfflineReason();
+  const text = draft.trim();
+  const tooLong =
+    text.length > maxLength ? t("chat.tooLong", { length: text.length, limit: maxLength }) : undefined;
+
+  const submit = () => {
+    const obstacle = offline ?? unavailable ?? tooLong ?? (text ? undefined : t("chat.typeFirst"));
+    if (obstacle) notices.warn(obstacle);
+    else run(() => send(text).then(() => setDraft("")));
+  };
+
+  return (
+    <View style={styles.composer}>
+      {offline && <StatusLine tone="warning" icon="cloud-offline-outline" text={offline} />}
+      <View style={styles.line}>
+        <Field
+          {...field}
+          compact={!narrow}
+          multiline
+          value={draft}
+          error={tooLong}
+          enterKeyHint="send"
+          submitBehavior="blurAndSubmit"
+          onChangeText={setDraft}
+          onSubmitEditing={submit}
+          style={styles.field}
+          {...webProps({ rows: draft.length > 20 ? 3 : 1, blurOnSubmit: true })}
+        />
+        <Button
+          {...words("chat.send")}
+          variant="filled"
+          icon="send"
+          unavailable={offline ?? unavailable}
+          onPress={submit}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = stylesFor(({ space, narrow }) =>
+  StyleSheet.create({
+    composer: { gap: space.xs },
+    line: narrow ? { gap: space.sm } : { flexDirection: "row", alignItems: "flex-start", gap: space.sm },
+    field: narrow ? {} : { flex: 1 },
+  }),
+);

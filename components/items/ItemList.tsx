@@ -1,0 +1,123 @@
+import { useIsFocused } from "@react-navigation/native";
+import { createRef, use, useEffect, useState, type ReactElement } from "react";
+import { SectionList, StyleSheet, View } from "react-native";
+import { Heading } from "@/components/common/Heading";
+import type { IconName } from "@/components/common/Icon";
+import { EmptyState } from "@/components/common/States";
+import { CourseFilter } from "@/components/library/CourseFilter";
+import { FocusContext, type ViewRef } from "@/context/focus";
+import { stylesFor } from "@/context/look";
+import { useListed } from "@/hooks/useRecords";
+import { useSheet } from "@/hooks/useSheet";
+import { useOpenItem } from "@/hooks/useStack";
+import { useWords } from "@/hooks/useWords";
+import type { ItemRecord, ListedKind } from "@/utils/records/items";
+import { ConfirmDelete } from "./DeleteItem";
+import { ItemRow, type RowFacts } from "./ItemRow";
+
+interface ItemListProps<K extends ListedKind> {
+  kind: K;
+  /** From the top: what scrolls away, what then stays in reach, and what stands above the heading. */
+  top: ReactElement;
+  pinned?: ReactElement;
+  tools?: ReactElement;
+  heading: string;
+  empty: { icon: IconName; text: string };
+  factsOf(record: ItemRecord<K>): RowFacts;
+}
+
+/** A tab's list of items, under its main action. */
+export function ItemList<K extends ListedKind>({
+  kind,
+  top,
+  pinned,
+  tools,
+  heading,
+  empty,
+  factsOf,
+}: ItemListProps<K>) {
+  const styles = useStyles();
+  const { t } = useWords();
+  const open = useOpenItem();
+  const { rows, showMore } = useListed(kind);
+  const confirm = useSheet();
+  const { used, setUsed, refOf } = useNeighbourFocus(rows?.map(({ entry }) => entry.id));
+  const damaged: RowFacts = { icon: "alert-circle-outline", label: t("items.damaged"), details: [] };
+
+  return (
+    <>
+      <SectionList
+        sections={[{ data: [null, ...(rows ?? [])] }]}
+        keyExtractor={(row) => row?.entry.id ?? "heading"}
+        ListHeaderComponent={top}
+        renderSectionHeader={() => pinned ?? null}
+        stickySectionHeadersEnabled
+        renderItem={({ item: row, index }) => (
+          <View style={styles.ground}>
+            {row ? (
+              <View style={styles.cell}>
+                <ItemRow
+                  {...(row.record ? factsOf(row.record) : damaged)}
+                  ref={refOf(row.entry.id)}
+                  onOpen={() => {
+                    setUsed({ id: row.entry.id, index: index - 1 });
+                    open(row.entry);
+                  }}
+                  onDelete={() => {
+                    setUsed({ id: row.entry.id, index: index - 1 });
+                    confirm.open();
+                  }}
+                />
+              </View>
+            ) : (
+              <View style={[styles.cell, styles.head]}>
+                {tools}
+                <Heading>{heading}</Heading>
+                <CourseFilter />
+                {rows?.length === 0 && <EmptyState {...empty} />}
+              </View>
+            )}
+          </View>
+        )}
+        ListFooterComponent={<View />}
+        ListFooterComponentStyle={[styles.ground, styles.rest]}
+        contentContainerStyle={styles.rest}
+        initialNumToRender={8}
+        onEndReached={showMore}
+        // TalkBack cannot swipe to a row that has been detached.
+        removeClippedSubviews={false}
+      />
+      {used && <ConfirmDelete sheet={confirm} item={{ kind, id: used.id }} />}
+    </>
+  );
+}
+
+/** When the row that the student last used has gone, focus goes to the one that took its place. */
+function useNeighbourFocus(ids: string[] | undefined) {
+  const scope = use(FocusContext);
+  const focused = useIsFocused();
+  const [used, setUsed] = useState<{ id: string; index: number }>();
+  const [refOf] = useState(() => {
+    const refs = new Map<string, ViewRef>();
+    return (id: string) => {
+      const ref = refs.get(id) ?? createRef<View>();
+      refs.set(id, ref);
+      return ref;
+    };
+  });
+  const gone = used && ids && !ids.includes(used.id);
+  const neighbour = gone ? (ids[used.index] ?? ids[used.index - 1]) : undefined;
+  useEffect(() => {
+    if (gone && focused) scope?.moveTo(neighbour ? refOf(neighbour) : undefined);
+  }, [gone, focused, neighbour, scope, refOf]);
+  return { used, setUsed, refOf };
+}
+
+const useStyles = stylesFor(({ colors, space, column }) =>
+  StyleSheet.create({
+    ground: { overflow: "hidden", backgroundColor: colors.background },
+    cell: { ...column, paddingVertical: space.sm },
+    head: { gap: space.sm, paddingBottom: 0 },
+    rest: { flexGrow: 1, minHeight: space.md },
+  }),
+);

@@ -1,0 +1,3 @@
+export function CourseFilter() {
+  return null;
+}
