@@ -1,0 +1,6 @@
+import path from "node:path";
+
+const FOLDER = path.join(__dirname, "dist");
+
+export const CAMERA_FILE = path.join(FOLDER, "worksheet.mjpeg");
+export const MICROPHONE_FILE = path.join(FOLDER, "lecture.wav");

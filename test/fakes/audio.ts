@@ -1,0 +1,1 @@
+export const fakeAudio = (_surroundings) => ({ prepare: async () => undefined });
