@@ -3,10 +3,14 @@ import { engineReady, setupEngine, toSpeech } from "speech-rule-engine";
 const TOKEN = "<m(?:i|n|text)[^>]*>[^<]*</m\\w+>";
 const DIFFERENTIAL = `<mrow><mi>[d∂]</mi>${TOKEN}</mrow>`;
 const LONG_FRACTION = new RegExp(`<mfrac>(?!(?:${TOKEN}|${DIFFERENTIAL}){2}</mfrac>)`);
+export const VECTORS = /∇|mathvariant="bold|[→\u20d7]<\/mo><\/mover>/;
 
-function hasLetterInBothCases(mathml: string): boolean {
+/** The capitals whose small letters are in the formula too. */
+function twinnedCapitals(mathml: string): string[] {
   const letters = new Set(mathml.match(/(?<=<mi>)\p{L}(?=<\/mi>)/gu));
-  return [...letters].some((letter) => letter !== letter.toLowerCase() && letters.has(letter.toLowerCase()));
+  return [...letters].filter(
+    (letter) => letter !== letter.toLowerCase() && letters.has(letter.toLowerCase()),
+  );
 }
 
 /** ClearSpeak leaves much to pauses. These preferences put into words what a formula needs to be heard one way. */
@@ -15,7 +19,8 @@ function preferencesFor(mathml: string): string {
     "Roots_RootEnd",
     "AbsoluteValue_AbsEnd",
     LONG_FRACTION.test(mathml) && "Fraction_GeneralEndFrac",
-    hasLetterInBothCases(mathml) && "Caps_SayCaps",
+    // A dot product and a cross product would both be "times".
+    VECTORS.test(mathml) && "MultsymbolDot_Dot:MultsymbolX_Cross",
   ]
     .filter(Boolean)
     .join(":");
@@ -32,7 +37,8 @@ export const switchToSpeech = (locale: string, mathml: string) =>
   configure({
     locale,
     modality: "speech",
-    domain: "clearspeak",
+    // Hindi spells F and f alike, so only MathSpeak can tell them apart.
+    domain: locale === "hi" && twinnedCapitals(mathml).length ? "mathspeak" : "clearspeak",
     style: preferencesFor(mathml),
     markup: "punctuation",
   });
@@ -48,15 +54,17 @@ const tidyWords = (words: string) =>
     .replace(/\s+/g, " ")
     .replace(/^[, ]+|[, ]+$/g, "");
 
-/** Words for MathML, once the engine is switched to speech. */
+const say = (mathml: string) => tidyWords(toSpeech(mathml));
+
+/** Words for MathML, once the engine is switched to speech. Beside f, F is called a capital. */
 export function speakMath(mathml: string): string {
-  let words = tidyWords(toSpeech(mathml));
-  // Even when asked to, the engine does not call a function's letter a capital, as in F(x) beside f(x).
-  for (const letter of new Set(mathml.match(/(?<=<mi>)[FGH](?=<\/mi>)/g))) {
-    const capital = tidyWords(toSpeech(`<math><mi>${letter}</mi></math>`));
-    words = words
-      .replaceAll(capital, letter)
-      .replace(new RegExp(`(?<!\\S)${letter}(?![^\\s,])`, "g"), capital);
+  let words = say(mathml);
+  for (const letter of twinnedCapitals(mathml)) {
+    // The engine's own preference for this misses some letters, but it names the case of every letter of text.
+    const bare = say(`<math><mi>${letter}</mi></math>`);
+    const capital = say(`<math><mtext>${letter}</mtext></math>`);
+    if (capital.length <= bare.length) continue;
+    words = words.replaceAll(capital, bare).replace(/[^\s,]+/g, (word) => (word === bare ? capital : word));
   }
   return words;
 }

@@ -1,4 +1,5 @@
 import type { MmlNode } from "@mathjax/src/js/core/MmlTree/MmlNode.js";
+import { VECTORS } from "./engine";
 import { EMPTY_ROW, type Rewrite, writeMathml } from "./mathml";
 import { element } from "./xml";
 
@@ -27,6 +28,10 @@ const withUnits = (mathml: string) =>
 const withDecimals = (mathml: string, locale: string) =>
   DECIMAL_POINT.has(locale) ? mathml : mathml.replace(/(?<=<mn>\d+)\.(?=\d(?!00)\d\d<)/g, ",");
 
+/** These languages have one word for a dot and a cross, but another for the sign of a vector product. */
+const withCrosses = (mathml: string, locale: string) =>
+  ["de", "hi"].includes(locale) && VECTORS.test(mathml) ? mathml.replaceAll("×", "⨯") : mathml;
+
 /** Brackets sums in scripts, since "a sub n plus 1" can be heard two ways. */
 export function mathmlForSpeech(tree: MmlNode, locale: string): string {
   const exponent = ENDS_EXPONENTS.has(locale) ? (script: string) => script : bracketed;
@@ -39,14 +44,14 @@ export function mathmlForSpeech(tree: MmlNode, locale: string): string {
     return undefined;
   });
   // The engine would call upright letters "normal", and any ruled array a Cayley table.
-  return withUnits(withDecimals(grouped, locale)).replace(
+  return withUnits(withCrosses(withDecimals(grouped, locale), locale)).replace(
     / (?:mathvariant="normal"|(?:row|column)lines="[^"]*")/g,
     "",
   );
 }
 
 export const withoutSpeechAids = (mathml: string) =>
-  mathml.replace(/<mo class="aid">.<\/mo>| class="MathML-Unit"/g, "");
+  mathml.replace(/<mo class="aid">.<\/mo>| class="MathML-Unit"/g, "").replaceAll("⨯", "×");
 
 const withoutLayout: Rewrite = ({ kind }, children) => {
   if (kind === "mphantom" || kind === "mspace") return EMPTY_ROW;

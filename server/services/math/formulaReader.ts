@@ -21,6 +21,8 @@ const SPEAKS_ITSELF = /^(?:[A-Za-z]|\d+(?:\.\d+)?)$/;
 const MAX_TIME_OUTS = 2;
 /** How long a finished text waits for its last pictures. */
 const DETAILS_WAIT_MS = 30_000;
+/** A picture is hundreds of times the size of its LaTeX. Past this, a text's formulas have only their words. */
+const MAX_DETAILS_CHARS = 8_000_000;
 
 /** One text's formulas for one task. They go one at a time, so that texts take turns at the workers. */
 function taskQueue<Task extends MathTask>(task: Task, locale: string, isOver: () => boolean) {
@@ -47,6 +49,7 @@ export class FormulaReader {
   /** Set where the engine lacks the text's language. */
   private readonly engineLanguage?: string;
   private readonly detailing: Promise<void>[] = [];
+  private detailsChars = 0;
   private deadline = Infinity;
 
   constructor(
@@ -57,7 +60,7 @@ export class FormulaReader {
     const locale = this.engineLanguage ?? baseLanguage(language);
     const isOver = () => Boolean(signal?.aborted) || performance.now() > this.deadline;
     this.words = taskQueue("words", locale, isOver);
-    this.details = taskQueue("details", locale, isOver);
+    this.details = taskQueue("details", locale, () => isOver() || this.detailsChars > MAX_DETAILS_CHARS);
   }
 
   /** `around` is the language of the text that holds the formula. */
@@ -72,7 +75,9 @@ export class FormulaReader {
   detail(formula: Formula, around: string): void {
     const partsLanguage = this.workerLanguage(formula.latex);
     const added = this.details(formula.latex).then((details) => {
-      const marked = details?.parts?.length && differs(partsLanguage, formula.language ?? around);
+      if (!details || this.detailsChars > MAX_DETAILS_CHARS) return;
+      this.detailsChars += JSON.stringify(details).length;
+      const marked = details.parts?.length && differs(partsLanguage, formula.language ?? around);
       Object.assign(formula, details, marked && { partsLanguage });
     });
     this.detailing.push(added);

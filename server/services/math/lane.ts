@@ -28,7 +28,11 @@ export class Lane {
       workerType: "process",
       maxWorkers: workers,
       workerTerminateTimeout: 100,
-      forkOpts: { execArgv: ["--require", require.resolve("tsx/cjs"), "--max-old-space-size=256"] },
+      forkOpts: {
+        execArgv: ["--require", require.resolve("tsx/cjs"), "--max-old-space-size=256"],
+        // The libraries' warnings quote the formula, and the relay logs no content.
+        stdio: ["ignore", "ignore", "ignore", "ipc"],
+      },
     });
     try {
       // The clock starts when the worker does: neither the queue nor loading counts against a formula.

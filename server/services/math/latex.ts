@@ -30,6 +30,10 @@ const NUMBER = /^(?:\d+(?:\{,\}\d+)*(?:\.\d+)?|\.\d+)/;
 /** 12,000 is one number, but (100,200) is a point. */
 const THOUSANDS = /(?<![\d,.([]|\\\{)\d{1,3}(?:,\d{3})+(?!\d|,\d)|\d{1,3}(?:,0\d\d)+(?!\d)/g;
 const DEGREES = /\^\s*(?:\\circ(?![a-z])|\{\s*\\circ\s*\})/g;
+/** After a number, a bare % is not meant to start a comment. */
+const PERCENT = /(?<=\d(?: |\\,)?)%/g;
+/** Word processors write a variable as Unicode's mathematical italic. */
+const ITALIC_LETTER = /(?<!\\[A-Za-z]+)[\u{1d434}-\u{1d467}ℎ]/gu;
 
 RegisterHTMLHandler(liteAdaptor());
 
@@ -55,7 +59,11 @@ function freshDocument() {
 }
 
 function tidy(latex: string): string {
-  const tidied = latex.replace(DEGREES, "°").replace(THOUSANDS, (number) => number.replaceAll(",", "{,}"));
+  const tidied = latex
+    .replace(ITALIC_LETTER, (letter) => letter.normalize("NFKC"))
+    .replace(DEGREES, "°")
+    .replace(PERCENT, "\\%")
+    .replace(THOUSANDS, (number) => number.replaceAll(",", "{,}"));
   // Outside an environment, a line break is drawn but neither spoken nor brailled.
   const hasLooseLines = latex.includes("\\\\") && !/\\(?:begin|substack)/.test(latex);
   return hasLooseLines ? `\\begin{aligned}${tidied}\\end{aligned}` : tidied;

@@ -34,13 +34,14 @@ export async function runMath<Task extends MathTask>(
 
 /** Loads the math libraries, so that no student waits for them, and keeps them loaded until `stopMath`. */
 export async function warmMath(): Promise<void> {
-  await Promise.all(
+  const outcomes = await Promise.all(
     (["words", "details"] as const).map((task) => {
       lanes[task].usual.keepFor(Infinity);
       lanes[task].large.keepFor(LARGE_IDLE_MS);
       return runMath(task, String.raw`y = \frac{\sqrt{x^2 - 1}}{2}`, "en");
     }),
   );
+  if (outcomes.some(({ failure }) => failure === "broken")) throw new Error("The math workers did not start");
 }
 
 export async function stopMath(): Promise<void> {

@@ -46,7 +46,8 @@ const SCRIPTS: { codes: string[]; letters: RegExp; hints?: [string, RegExp][]; l
 
 const KANA = /[\p{sc=Hiragana}\p{sc=Katakana}]/u;
 const MIN_LETTERS = 2;
-const MIN_LATIN_WORDS = 2;
+/** More than a pair of units, such as "km" and "kg". */
+const MIN_LATIN = { words: 2, letters: 5 };
 const PLAIN_SHARE = 0.8;
 
 function plainScript(text: string) {
@@ -58,7 +59,8 @@ function plainScript(text: string) {
   const total = counts.reduce((sum, { letters }) => sum + letters, 0);
   const [latin, ...others] = counts;
   // Sentences in other scripts often hold Latin terms, so any letter of another script rules Latin out.
-  if (latin?.letters === total) return latin.words >= MIN_LATIN_WORDS ? latin.script : undefined;
+  if (latin?.letters === total)
+    return latin.words >= MIN_LATIN.words && total >= MIN_LATIN.letters ? latin.script : undefined;
   return others.find(({ letters }) => letters >= MIN_LETTERS && letters >= total * PLAIN_SHARE)?.script;
 }
 

@@ -14,7 +14,7 @@ const TERM = raw`${VALUE}[${SUPERSCRIPTS}]{0,8}(?!${WORD_PART}|[.,]\d|<su)`;
 /** Set off by spaces or beside a number. `List<String>`, `a<b`, `->` and `<<` are not. */
 const COMPARISON = [
   raw`(?<!\S)(?:[<>]=?|!=)(?!\S)`,
-  raw`(?<![-=<>])[<>]=?(?= ?[-−.$]?\d)(?!\d{1,9}>)(?<!<\w{1,40}>)`,
+  raw`(?<![-=<>])[<>]=?(?= ?[-−.$]?\d)(?!\d{1,9}>)(?<![<${MARKS}]/?\w{1,40}>)`,
   raw`(?<=\d)[<>]=?(?=[a-z]\b(?!>))`,
   raw`(?<=\w)[<>]=(?=\w)`,
 ].join("|");

@@ -111,7 +111,9 @@ export class Structure {
 
   /** Set only where it is not the answer's. */
   private languageOf(text: string): { language?: string } {
-    const expected = [this.open?.language ?? this.declaredLanguage ?? this.language, this.language];
+    const expected = [this.open?.language, this.declaredLanguage, this.language].filter(
+      (tag) => tag !== undefined,
+    );
     const language = languageByScript(text, expected) ?? expected[0];
     return language && baseLanguage(language) !== baseLanguage(this.language) ? { language } : {};
   }

@@ -21,8 +21,9 @@ const DELIMITERS = [
 ];
 
 const LATEX_SIGN = /[\\^_={}]/;
-const TWO_WORDS = /\p{L}{3},? \p{L}{3}|[^\0-\u052f\u1d00-\u2bff\ud800-\udfff]/u;
-const isProse = (text: string) => !LATEX_SIGN.test(text) && TWO_WORDS.test(text);
+/** Two words, or a script that math is not written in. */
+const WORDS = /\p{L}{3},? \p{L}{3}|[^\0-\u052f\u1d00-\u2bff\u{1d400}-\u{1d7ff}\p{Co}]/u;
+const isProse = (text: string) => !LATEX_SIGN.test(text) && WORDS.test(text);
 
 /** How much after an opener that was never closed is LaTeX: up to the first plain word. */
 const unclosedLatex = (text: string) => text.slice(0, text.search(/[.,]? \p{L}{3}|[.,]?\n|\.?$/u));
@@ -72,25 +73,32 @@ function cleanSaid(said: string): string | undefined {
         .trim();
 }
 
+/** The sentence's own, though typed inside the delimiters. */
+const CLOSING_PUNCTUATION = /(?<=[^\\.])(?<!\\right ?)[.,;]$/;
+
 export interface FormulaMatch {
   length: number;
   formula: WrittenFormula;
-  /** What stood between the formula and its words. */
+  /** Punctuation that stood between the formula and its words. */
   between: string;
 }
 
 function withWords(source: Source, { length, latex }: Span): FormulaMatch {
   const [written = "", inside] = latex.split(/<\/?say>/);
-  const formula = { latex: written.trim(), said: inside && cleanSaid(inside) };
+  const between = CLOSING_PUNCTUATION.exec(written.trim())?.[0] ?? "";
+  const formula = {
+    latex: written.trim().replace(CLOSING_PUNCTUATION, ""),
+    said: inside && cleanSaid(inside),
+  };
   const tag = source.skip(/[\s.,*]/, length, 6);
-  if (!source.has("<say>", tag)) return { length, formula, between: "" };
+  if (!source.has("<say>", tag)) return { length, formula, between };
   const start = tag + "<say>".length;
   const { at, found } = source.find(/<\/?say>|\n\n/, start, MAX_SAID_CHARS);
-  if (found !== "</say>") return { length, formula, between: "" };
+  if (found !== "</say>") return { length, formula, between };
   return {
     length: at + found.length,
     formula: { ...formula, said: cleanSaid(source.slice(start, at)) },
-    between: source.slice(length, tag).trim(),
+    between: between + source.slice(length, tag).trim(),
   };
 }
 

@@ -51,8 +51,12 @@ function ownTag(source: Source, tag: Tag, length: number, state: ScanState): Ste
   }
   if (name === "figure") return { length, tokens: [tag], state: { lineStart: true } };
   if (name === "caption") return { length, tokens: [tag], state: { lineStart: closing } };
+  if (!closing) {
+    const isOnItsLine = state.lineStart || source.char(length) === "\n";
+    return { length, tokens: isOnItsLine ? [{ kind: "blank" }, tag] : [tag] };
+  }
   // Punctuation after a closing tag belongs to the sentence inside it.
-  const end = closing ? source.skip(/[.,;:!?。]/, length, 3) : length;
+  const end = source.skip(/[.,;:!?。]/, length, 3);
   return { length: end, tokens: [{ kind: "text", text: source.slice(length, end) }, tag] };
 }
 

@@ -1,0 +1,91 @@
+import assert from "node:assert/strict";
+import { after, before, test } from "node:test";
+import { stopMath, warmMath } from "@/server/services/math/pool";
+import { escapeMarkup } from "@/server/services/reading/escapeText";
+import { formatRules } from "@/server/services/reading/formatRules";
+import { read } from "./read";
+
+before(warmMath);
+after(stopMath);
+
+const { raw } = String;
+
+const UNCHANGED = [
+  "It costs $5 and $10, or $5-$10.",
+  "Pay US$5, R$ 10, 5$ or 6$.",
+  "Use $HOME/$USER and $PATH.",
+  "Price ($) and cost ($) differ.",
+  "So 2*3*4 is 2 * 3 * 4, and x**2 + y**2 is (a+b)*(c+d)*2.",
+  "Call __init__ with *args and **kwargs in snake_case_name.",
+  "A List<String> or Map<K, V> or Vec<3> where a<b and c>d.",
+  "Use COUNT(*) or SUM(*) on *.txt and *.md with rows[i](x).",
+  "Write a -> b, a => b or cout << 1.",
+  raw`Open C:\times\new and print \n.`,
+  "Name: ______ Date: ______",
+  "The <p> tag and the <b> tag.",
+  "See https://example.org/_a_/b_c_ for Q&A.",
+  "#1 is C# and takes ~5 or ~6 days on 3 m².",
+  "E. coli is -5 on a 1-10 scale.",
+];
+
+for (const text of UNCHANGED) test(`keeps ${text}`, async () => assert.equal((await read(text)).text, text));
+
+const CLEANED = [
+  ["**Bold**, *slanted*, _low_, ***both*** and ~~struck~~.", "Bold, slanted, low, both and struck."],
+  ["**Note:**text, **P**owers and walk**ed**.", "Note:text, Powers and walked."],
+  ["*First one. Second one.* Third **one. Fourth** one.", "First one. Second one. Third one. Fourth one."],
+  ["**「光合成」**は大切です。*はい。*そうです。", "「光合成」は大切です。はい。そうです。"],
+  ["It stops at **The end", "It stops at The end"],
+  ["Run `a*b*c  < $x$. Then` now.", "Run a*b*c  < $x$. Then now."],
+  [
+    "[The site](https://example.org/a_b_) has ![a cat](cat.png).",
+    "The site (https://example.org/a_b_) has a cat.",
+  ],
+  ["> Quoted &amp; \\*kept\\*.\n\n---\n\nNext.", "Quoted & *kept*.\n\nNext."],
+  ['One<br>two <b>bold</b> <span class="x">span</span>.', "One two bold span."],
+  ["H<sub>2</sub>O, x<sup>2</sup>, 1<sup>st</sup>.", "H₂O, x², 1st."],
+  ["Take 10<sup>-3</sup> or 10⁻³.", "Take 10 to the negative 3 power or 10 to the negative 3 power."],
+  ["```markdown\r\n# Title #\r\n\r\nText.\r\n```\r\n", "Title\n\nText."],
+  ["If x < 3 or x > 3.", "If x is less than 3 or x is greater than 3."],
+  ["With p<0.05 and y >= 2.", "With p is less than 0.05 and y is greater than or equal to 2."],
+  [
+    "It was a −5 degree night, with age ≤ 4.",
+    "It was a negative 5 degree night, with age is less than or equal to 4.",
+  ],
+  ["> 5", "is greater than 5"],
+  ["The $n$th of 5$\\times$3.", "The nth of 5 times 3."],
+  ["So $x=1.$ Next.", "So x equals 1. Next."],
+  [raw`Take \frac{1}{2} of \alpha.`, "Take one half of alpha."],
+  [raw`Take \(x^2 and go on.`, "Take x squared and go on."],
+  ["Take $x^2$<say>x squared and go on.", "Take x squared x squared and go on."],
+  ["<warning>Never mix bleach and acid.</warning>", "Never mix bleach and acid."],
+  [escapeMarkup("- *If* x < 3 in <b>$5</b>"), "- *If* x is less than 3 in <b>$5</b>"],
+];
+
+for (const [written, text] of CLEANED)
+  test(`cleans ${JSON.stringify(written)}`, async () => assert.equal((await read(written)).text, text));
+
+test("a formula on its own line is a block, in any usual delimiter", async () => {
+  for (const written of [
+    "$x^2$",
+    "$ x^2 $",
+    "$`x^2`$",
+    "$$\n\nx^2\n\n$$\n<say>the square</say>",
+    raw`\(x^2\).`,
+    raw`\[ x^2 <say>the square</say>\]`,
+    raw`\\(x^2\\)`,
+    raw`\begin{equation*}x^2\end{equation*}`,
+    "```math\nx^2\n```",
+  ]) {
+    const { blocks, text } = await read(`Before:\n${written}\nAfter.`);
+    assert.equal(text, "Before:\n\nx squared\n\nAfter.", written);
+    assert.equal(blocks[1].type, "formula", written);
+  }
+});
+
+test("the format names the language, and asks for warnings and citations only where they are read", () => {
+  assert.match(formatRules("pt-BR"), /Brazilian Portuguese/);
+  assert.doesNotMatch(formatRules("en"), /<warning>|<cite/);
+  assert.match(formatRules("en", { page: true }), /<warning>.*<lang .*<figure estimated>/s);
+  assert.match(formatRules("en", { quotes: true }), /<cite passage=/);
+});
