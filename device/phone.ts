@@ -23,7 +23,7 @@ export const realAdapters = (base: Addresses & Pick<Device, "files" | "condition
   screenReader,
   camera,
   pictures,
-  audio: createAudio(),
+  audio: createAudio(base.files),
   documents: createDocuments(base.files),
 });
 
