@@ -1,5 +1,29 @@
+import { Button } from "@/components/common/Button";
 import { Page } from "@/components/common/Page";
+import { EmptyState } from "@/components/common/States";
+import { CourseRow } from "@/components/library/CourseRow";
+import { NameSheet } from "@/components/library/NameSheet";
+import { useServices } from "@/context/services";
+import { useCourses } from "@/hooks/useCourses";
+import { useSheet } from "@/hooks/useSheet";
+import { useWords } from "@/hooks/useWords";
+import { createCourse } from "@/services/courses";
 
 export function CoursesScreen() {
-  return <Page title="Courses" />;
+  const services = useServices();
+  const { t, words } = useWords();
+  const courses = useCourses();
+  const naming = useSheet();
+  const add = async (name: string) =>
+    t("courses.added", { name: (await createCourse(services, name)).title });
+  return (
+    <Page title={t("courses.title")}>
+      <Button {...words("courses.new")} variant="filled" icon="add" onPress={naming.open} />
+      {courses?.length === 0 && <EmptyState icon="folder-open-outline" text={t("courses.empty")} />}
+      {courses?.map((course) => (
+        <CourseRow key={course.id} course={course} />
+      ))}
+      <NameSheet sheet={naming} title={t("courses.new.label")} save={add} />
+    </Page>
+  );
 }
