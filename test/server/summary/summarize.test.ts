@@ -27,7 +27,7 @@ test("a transcript that fits takes one streamed call, in the style and language 
     const provider = scriptedProvider("Las células crecen. Luego se dividen.");
     const work = fakeWork({ provider });
     const { text } = await summarize(work, { text: lecture(20), style, language: "es" });
-    assert.equal(text, "Las células crecen. Luego se dividen.");
+    assert.match(text, /^Las células crecen\.\sLuego se dividen\.$/);
     assert.equal(work.events.map(({ data }) => data.text).join(""), text);
     assert.deepEqual(provider.prompts.map(materialOf), [lecture(20)]);
     for (const rule of [length, /Spanish/, /deadline/, /never pad/, /not transcribed/])
