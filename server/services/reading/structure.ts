@@ -3,7 +3,7 @@ import { type Draft, Drafter, type Head, type Item, type TableDraft, textOf } fr
 import { languageByScript } from "./language";
 import { Prose } from "./prose";
 import type { Tag, Token } from "./scan/tokens";
-import { startsTable, TableCollector } from "./tableCollector";
+import { isOfTable, TableCollector } from "./tableCollector";
 
 const PARAGRAPH: Head = { type: "paragraph" };
 
@@ -32,7 +32,7 @@ export class Structure {
   }
 
   accept(token: Token): void {
-    if (startsTable(token)) this.begin(PARAGRAPH);
+    if (isOfTable(token)) this.begin(PARAGRAPH);
     if (this.tables.accept(token)) return;
     switch (token.kind) {
       case "text":

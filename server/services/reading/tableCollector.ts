@@ -3,12 +3,13 @@ import { withoutEmphasis } from "./emphasis";
 import type { Tag, Token } from "./scan/tokens";
 
 const MAX_SPAN = 20;
+const TABLE_TAGS = new Set(["table", "caption", "tr", "th", "td"]);
 
 const spanOf = (attributes: string, name: string) =>
   Math.min(MAX_SPAN, Number(new RegExp(`${name}=\\D?(\\d+)`).exec(attributes)?.[1]) || 1);
 
-export const startsTable = (token: Token) =>
-  token.kind === "row" || (token.kind === "tag" && (token.name === "table" || token.name === "caption"));
+export const isOfTable = (token: Token) =>
+  token.kind === "row" || (token.kind === "tag" && TABLE_TAGS.has(token.name));
 
 /** Holds a Markdown or HTML table, and the caption before it, until the table is whole. */
 export class TableCollector {

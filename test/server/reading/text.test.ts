@@ -35,6 +35,7 @@ const CLEANED = [
   ["**Note:**text, **P**owers and walk**ed**.", "Note:text, Powers and walked."],
   ["*First one. Second one.* Third **one. Fourth** one.", "First one. Second one. Third one. Fourth one."],
   ["**「光合成」**は大切です。*はい。*そうです。", "「光合成」は大切です。はい。そうです。"],
+  ['It stops. <cite passage="3', "It stops."],
   ["It stops at **The end", "It stops at The end"],
   ["Run `a*b*c  < $x$. Then` now.", "Run a*b*c  < $x$. Then now."],
   [
@@ -57,6 +58,9 @@ const CLEANED = [
   ["So $x=1.$ Next.", "So x equals 1. Next."],
   [raw`Take \frac{1}{2} of \alpha.`, "Take one half of alpha."],
   [raw`Take \(x^2 and go on.`, "Take x squared and go on."],
+  [raw`Take \(x^2<say>its square</say> now.`, "Take x squared now."],
+  [raw`Take \(x^2<say>its square</say> + 1\).`, "Take x squared plus 1."],
+  ["<table>Stray $x$<tr><td>$y$</table>", "Stray x\n\ny"],
   ["Take $x^2$<say>x squared and go on.", "Take x squared x squared and go on."],
   ["<warning>Never mix bleach and acid.</warning>", "Never mix bleach and acid."],
   [escapeMarkup("- *If* x < 3 in <b>$5</b>"), "- *If* x is less than 3 in <b>$5</b>"],

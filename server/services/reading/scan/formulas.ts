@@ -26,7 +26,8 @@ const WORDS = /\p{L}{3},? \p{L}{3}|[^\0-\u052f\u1d00-\u2bff\u{1d400}-\u{1d7ff}\p
 const isProse = (text: string) => !LATEX_SIGN.test(text) && WORDS.test(text);
 
 /** How much after an opener that was never closed is LaTeX: up to the first plain word. */
-const unclosedLatex = (text: string) => text.slice(0, text.search(/[.,]? \p{L}{3}|[.,]?\n|\.?$/u));
+const unclosedLatex = (text: string) =>
+  text.slice(0, text.search(/<\/?[a-z]{3}|[.,]? \p{L}{3}|[.,]?\n|\.?$/u));
 
 function delimited(source: Source, from: number): Span | undefined {
   const pair = DELIMITERS.find(({ opener }) => source.has(opener, from));
@@ -73,6 +74,7 @@ function cleanSaid(said: string): string | undefined {
         .trim();
 }
 
+const SAID_INSIDE = /<say>(.*?)(?:<\/say>|$)/s;
 /** The sentence's own, though typed inside the delimiters. */
 const CLOSING_PUNCTUATION = /(?<=[^\\.])(?<!\\right ?)[.,;]$/;
 
@@ -84,10 +86,11 @@ export interface FormulaMatch {
 }
 
 function withWords(source: Source, { length, latex }: Span): FormulaMatch {
-  const [written = "", inside] = latex.split(/<\/?say>/);
-  const between = CLOSING_PUNCTUATION.exec(written.trim())?.[0] ?? "";
+  const inside = SAID_INSIDE.exec(latex)?.[1];
+  const written = latex.replace(SAID_INSIDE, " ").trim();
+  const between = CLOSING_PUNCTUATION.exec(written)?.[0] ?? "";
   const formula = {
-    latex: written.trim().replace(CLOSING_PUNCTUATION, ""),
+    latex: written.replace(CLOSING_PUNCTUATION, ""),
     said: inside && cleanSaid(inside),
   };
   const tag = source.skip(/[\s.,*]/, length, 6);
@@ -111,5 +114,6 @@ export function formulaAt(source: Source, from = 0): FormulaMatch | undefined {
     (first === "$"
       ? dollars(source, from)
       : (environment(source, from, MAX_FORMULA_CHARS) ?? bareCommand(source, from)));
-  return span?.latex.trim() ? withWords(source, span) : undefined;
+  const match = span && withWords(source, span);
+  return match?.formula.latex ? match : undefined;
 }

@@ -68,8 +68,10 @@ export function tagAt(source: Source, from: number, state: ScanState): Step | un
   const nameEnd = source.skip(/[a-z1-6]/, nameStart, 12);
   if (!/[ />=]/.test(source.char(nameEnd))) return undefined;
   const { at, found } = source.find(/[<>\n]|\. /, nameEnd, MAX_ATTRIBUTE_CHARS);
-  if (found !== ">") return undefined;
   const name = source.slice(nameStart, nameEnd);
+  const isCutOff = !found && !source.char(at);
+  if (isCutOff && OWN_TAGS.has(name)) return { length: at, tokens: [] };
+  if (found !== ">") return undefined;
   const tag: Tag = { kind: "tag", name, closing, attributes: source.slice(nameEnd, at).trim() };
   return (OWN_TAGS.has(name) ? ownTag : htmlTag)(source, tag, at + 1, state);
 }
