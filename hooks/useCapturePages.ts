@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useReader } from "@/context/reading";
 import type { JobView } from "@/services/jobs/jobView";
 import { sectionFor } from "@/services/reader/sectionFor";
@@ -39,11 +38,8 @@ export function useCapturePages(capture: Capture) {
   const jobOf = useJobs(capture);
   const viewOf = usePageViews(capture);
 
-  const section = useReaderState(({ place }) => place?.section);
-  const [openId, setOpenId] = useState<string>();
-  const readId = pageOf(capture, section)?.id ?? questions.find(({ id }) => id === section)?.pageId;
-  if (readId && readId !== openId) setOpenId(readId);
-  const openPage = pageOf(capture, readId ?? openId) ?? pages[0];
+  const visited = useReaderState((state) => state.visited ?? undefined);
+  const openPage = pageOf(capture, questions.find(({ id }) => id === visited)?.pageId ?? visited) ?? pages[0];
   const asked = questions.filter(({ pageId }) => pageId === openPage?.id);
 
   const files = [

@@ -40,9 +40,7 @@ function Chat({ chat }: { chat: Conversation }) {
   const last = turns[turns.length - 1];
 
   // The page opens on the newest question, unless the reader has a place to show.
-  const hasPlace = useReaderState(({ place }) => place !== null);
-  const [followReader, setFollowReader] = useState(false);
-  if (hasPlace && !followReader) setFollowReader(true);
+  const followReader = useReaderState(({ visited }) => visited !== null);
 
   const send = async (text: string) => {
     reader.cue(null);

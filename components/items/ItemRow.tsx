@@ -31,6 +31,8 @@ export function ItemRow({ onOpen, onDelete, ...row }: ItemRowProps) {
   const { direction } = useLook();
   const { t } = useWords();
   const swipeable = useRef<SwipeableMethods>(null);
+  // A mouse that has dragged the row also clicks it.
+  const dragged = useRef(false);
   const behind = () => (
     <View aria-hidden style={styles.behind}>
       <Icon name="trash-outline" color="danger" />
@@ -44,6 +46,8 @@ export function ItemRow({ onOpen, onDelete, ...row }: ItemRowProps) {
       ref={swipeable}
       {...(direction === "rtl" ? { renderLeftActions: behind } : { renderRightActions: behind })}
       containerStyle={styles.unclipped}
+      onSwipeableOpenStartDrag={() => (dragged.current = true)}
+      onSwipeableClose={() => (dragged.current = false)}
       onSwipeableWillOpen={() => {
         swipeable.current?.close();
         onDelete();
@@ -54,7 +58,7 @@ export function ItemRow({ onOpen, onDelete, ...row }: ItemRowProps) {
           {...row}
           hint={t("items.openHint")}
           actions={[{ label: t("items.delete.label"), run: onDelete }]}
-          onPress={onOpen}
+          onPress={() => dragged.current || onOpen()}
           style={styles.row}
         />
       </RowGroup>

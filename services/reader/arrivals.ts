@@ -42,34 +42,32 @@ export class Arrivals {
   }
 
   private speak(section: Section, watch: Watch): Watch {
-    if (!watch.by && section.blocks.length > 0) {
-      watch.by = this.begin(section);
-      watch.opening = section.blocks[0]?.sentences[0];
-      if (watch.by === "voice") watch.told = new Set(section.warnings);
-      this.warn(section, watch);
-      if (watch.by === "screenReader") this.core.narrator.announce(firstSentence(section));
+    const begins = !watch.by && section.blocks.length > 0;
+    const by = watch.by ?? this.listener(section);
+    // The voice says the warnings itself as it begins, so until then they wait.
+    const deferred = by === "voice" && !watch.by && (begins || section.phase === "growing");
+    for (const warning of deferred && !begins ? [] : section.warnings) {
+      if (!deferred && !watch.told.has(warning) && by !== "nobody" && this.attended)
+        this.core.narrator.say(warning);
+      watch.told.add(warning);
     }
-    this.warn(section, watch);
-    return watch;
-  }
+    if (!begins) return watch;
 
-  private begin(section: Section): Watch["by"] {
     const { place, playing } = this.reader.state.getState();
-    const here = place?.section === section.id;
-    if (here && playing && place.block === 0 && place.sentence === 0) return "voice";
-    if (here) this.reader.cue(null);
-    if (!this.attended || section.hidden) return "nobody";
-    if (!this.core.settings.state.getState().autoRead || this.core.narrator.recording) return "screenReader";
-    this.reader.play(startOf(section.id), { asked: false });
-    return "voice";
+    if (by === "voice") this.reader.play(startOf(section.id), { asked: false });
+    // The student was listening to the text that this one replaces.
+    else if (playing && place?.section === section.id) this.reader.cue(null);
+    if (by === "screenReader") this.core.narrator.announce(firstSentence(section));
+    return { ...watch, by, opening: section.blocks[0]?.sentences[0] };
   }
 
-  private warn(section: Section, { told }: Watch): void {
-    if (!this.attended || section.hidden) return;
-    for (const warning of section.warnings) {
-      if (!told.has(warning)) this.core.narrator.say(warning);
-      told.add(warning);
-    }
+  private listener({ id, hidden }: Section): Watch["by"] {
+    const { place, playing } = this.reader.state.getState();
+    if (playing && place?.section === id && place.block + place.sentence === 0) return "voice";
+    if (!this.attended || hidden) return "nobody";
+    return this.core.settings.state.getState().autoRead && !this.core.narrator.recording
+      ? "voice"
+      : "screenReader";
   }
 
   private finish(section: Section, { by }: Watch): void {

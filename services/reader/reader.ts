@@ -13,6 +13,8 @@ export interface ReaderState {
   sections: readonly Section[];
   /** The current sentence. Null before reading starts, and after it has reached the end. */
   place: Place | null;
+  /** The section that the reader is in, or was in last. */
+  visited: string | null;
   playing: boolean;
   unit: StepUnit;
 }
@@ -22,6 +24,7 @@ export class Reader {
   readonly state = createStore<ReaderState>(() => ({
     sections: [],
     place: null,
+    visited: null,
     playing: false,
     unit: "sentence",
   }));
@@ -72,7 +75,7 @@ export class Reader {
   play(from: Place, { asked = true } = {}): void {
     this.performer.hush();
     this.next = from;
-    this.state.setState({ place: from, playing: true });
+    this.state.setState({ place: from, visited: from.section, playing: true });
     this.core.narrator.begin(this.performer, { asked });
   }
 
@@ -83,7 +86,7 @@ export class Reader {
   /** Moves without a sound. */
   cue(place: Place | null): void {
     this.pause();
-    this.state.setState({ place });
+    this.state.setState({ place, ...(place && { visited: place.section }) });
   }
 
   step(from: Place, direction: 1 | -1): void {
@@ -122,7 +125,9 @@ export class Reader {
       this.core.voice.speak(script, (outcome) => this.spoken(outcome));
     }
     const [current] = this.queued;
-    if (current && current !== this.state.getState().place) this.state.setState({ place: current });
+    if (current && current !== this.state.getState().place) {
+      this.state.setState({ place: current, visited: current.section });
+    }
   }
 
   private spoken(outcome: "done" | "stopped" | "failed"): void {
