@@ -51,6 +51,19 @@ class Student {
     await this.press(send);
   }
 
+  /** Starts a new chat with a question. */
+  async chat(question) {
+    await this.tab("Chat");
+    await this.press("New Chat");
+    await this.ask(question);
+  }
+
+  /** Presses Capture, once the camera has a picture. */
+  async shoot(button = "Capture") {
+    await this.page.waitForFunction(() => document.querySelector("video")?.readyState === 4);
+    await this.press(button);
+  }
+
   /** Presses a button that opens a picker, and chooses paths or `{ name, mimeType, buffer }` files. */
   async choose(button, files) {
     const [chooser] = await Promise.all([this.page.waitForEvent("filechooser"), this.press(button)]);
