@@ -40,8 +40,8 @@ export const relaySchema = z.object({
 
   MODEL_CONCURRENCY: count(10),
   SUMMARY_CHUNK_CHARS: whole.min(2000).default(LIMITS.summaryChunkChars),
-  TRANSCRIBE_CONCURRENCY: count(12),
-  TRANSCRIBE_PIECE_SECONDS: whole.min(10).default(240),
+  TRANSCRIBE_CONCURRENCY: count(18),
+  TRANSCRIBE_PIECE_SECONDS: whole.min(10).default(300),
 });
 export type Settings = z.infer<typeof relaySchema>;
 
