@@ -1,5 +1,5 @@
 import type { Content } from "@/services/library/contents";
-import { fold } from "@/utils/fold";
+import { foldLines } from "@/utils/fold";
 import { startOf, type Place } from "@/utils/sections";
 
 /** A sentence that search can find. */
@@ -44,16 +44,27 @@ export function linesOf(content: Content): Line[] {
 
 export function itemTextOf(title: string, body: Line[]): ItemText {
   const lines = [{ role: "title", text: title } as const, ...body];
+  const folded = foldLines([...lines.map(({ text }) => text), ""]);
   const starts = new Uint32Array(lines.length);
-  let length = 0;
-  const pieces = lines.map(({ text }, index) => {
-    const piece = `${fold(text)}\n`;
-    starts[index] = length;
-    length += piece.length;
-    return piece;
-  });
-  return { title, lines, folded: pieces.join(""), starts };
+  for (let line = 1; line < lines.length; line += 1)
+    starts[line] = folded.indexOf("\n", starts[line - 1]) + 1;
+  return { title, lines, folded, starts };
 }
+
+/** How many lines of a folded text hold every term. */
+export function countLines(folded: string, first: string, others: readonly string[]): number {
+  let count = 0;
+  for (let at = folded.indexOf(first); at >= 0;) {
+    const end = folded.indexOf("\n", at);
+    if (others.length === 0 || holdsAll(folded.slice(folded.lastIndexOf("\n", at) + 1, end), others))
+      count += 1;
+    at = folded.indexOf(first, end);
+  }
+  return count;
+}
+
+export const holdsAll = (line: string, terms: readonly string[]) =>
+  terms.every((term) => line.includes(term));
 
 /** The indexes of the lines that hold `folded`. */
 export function linesHolding({ folded: all, starts }: ItemText, folded: string): number[] {

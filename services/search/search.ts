@@ -1,78 +1,92 @@
 import type { Core } from "@/services/core";
 import { contentsOf } from "@/services/library/contents";
 import type { Entry } from "@/services/library/entries";
-import { fold } from "@/utils/fold";
-import { foldedLine, itemTextOf, linesHolding, linesOf, type ItemText, type Line } from "./itemText";
+import type { ListedKind } from "@/utils/records/items";
+import { TimeSlices } from "@/utils/timeSlices";
+import { countLines, foldedLine, holdsAll, itemTextOf, linesOf, type ItemText, type Line } from "./itemText";
 
-/** How long a search works before it lets the screen draw and the keyboard type. */
-const SLICE_MS = 12;
+/** While a search goes on, what it has found is handed over this often at most. */
+const REPORT_MS = 250;
 
 export interface Hit {
-  entry: Entry;
+  entry: Entry<ListedKind>;
   title: string;
   line: Line;
 }
 
+export interface Findings {
+  /** The items that hold a sentence that was found, newest first. */
+  matches: readonly Entry<ListedKind>[];
+  /** Of sentences. */
+  total: number;
+  /** The number of items that are damaged. */
+  unreadable: number;
+}
+
 /**
  * A plain scan of the library's folded text. It needs no index to build or keep, and works in scripts without
- * spaces. An item is read the first time that it is searched, and again only after it changes.
+ * spaces. An item is read the first time that it is searched, and again only after it changes. Of most items only
+ * one string is kept: sentences are made for those that are shown.
  */
 export class Search {
+  private readonly folded = new WeakMap<Entry, string>();
   private readonly texts = new WeakMap<Entry, ItemText>();
 
   constructor(private readonly core: Pick<Core, "library">) {}
 
   /** Null if the item is damaged or gone. */
   async textOf(entry: Entry): Promise<ItemText | null> {
-    const text =
-      this.texts.get(entry) ??
-      (await this.core.library
-        .view(entry, async (item, folder) =>
-          itemTextOf(item.title, (await contentsOf(item, folder)).flatMap(linesOf)),
-        )
-        .catch(() => null));
+    const text = this.texts.get(entry) ?? (await this.read(entry));
     if (text) this.texts.set(entry, text);
     return text;
   }
 
   /**
-   * Finds the sentences that hold every word of the query, newest item first, and hands them over as it goes.
-   * Resolves with the number of items that could not be read.
+   * Counts the sentences that hold every term, and tells of them as it goes. With no terms it only reads the
+   * library, ready for the next search. Resolves with null if it was called off.
    */
   async find(
-    query: string,
-    onHits: (hits: Hit[]) => void,
+    [first, ...others]: readonly string[],
+    soFar: (findings: Findings) => void,
     signal: AbortSignal,
-  ): Promise<{ unreadable: number }> {
-    const [longest, ...others] = fold(query)
-      .split(" ")
-      .sort((a, b) => b.length - a.length);
-    const { capture, recording, conversation } = this.core.library.catalog.shelves.getState();
-    const entries = longest
-      ? [...capture, ...recording, ...conversation].sort((a, b) => b.order - a.order)
-      : [];
-    const hits: Hit[] = [];
-    let unreadable = 0;
-    let sliceEnd = Date.now() + SLICE_MS;
-    for (const entry of entries) {
-      const text = this.texts.get(entry) ?? (await this.textOf(entry));
-      if (signal.aborted) return { unreadable };
-      if (!text || !longest) {
-        unreadable += 1;
-        continue;
-      }
-      for (const index of linesHolding(text, longest)) {
-        const line = text.lines[index];
-        if (line && others.every((word) => foldedLine(text, index).includes(word))) {
-          hits.push({ entry, title: text.title, line });
-        }
-      }
-      if (Date.now() < sliceEnd) continue;
-      if (hits.length > 0) onHits(hits.splice(0));
-      await new Promise((resolve) => setTimeout(resolve, 0));
-      sliceEnd = Date.now() + SLICE_MS;
+  ): Promise<Findings | null> {
+    const { catalog } = this.core.library;
+    const { capture, recording, conversation } = catalog.shelves.getState();
+    const slices = new TimeSlices();
+    const matches: Entry<ListedKind>[] = [];
+    let [total, unreadable, reported, nextReport] = [0, 0, 0, 0];
+    for (const entry of [...capture, ...recording, ...conversation].sort((a, b) => b.order - a.order)) {
+      const folded = this.folded.get(entry) ?? (await this.read(entry))?.folded;
+      if (!folded && catalog.get(entry.id)) unreadable += 1;
+      const count = folded && first ? countLines(folded, first, others) : 0;
+      if (count > 0) matches.push(entry);
+      total += count;
+      if (!slices.spent()) continue;
+      await slices.rest();
+      if (signal.aborted) break;
+      if (total === reported || Date.now() < nextReport) continue;
+      soFar({ matches: [...matches], total, unreadable });
+      [reported, nextReport] = [total, Date.now() + REPORT_MS];
     }
-    if (hits.length > 0 && !signal.aborted) onHits(hits);
-    return { unreadable };
+    return signal.aborted ? null : { matches, total, unreadable };
+  }
+
+  /** An item's sentences that hold every term, in reading order. */
+  async hitsIn(entry: Entry<ListedKind>, terms: readonly string[]): Promise<Hit[]> {
+    const text = await this.textOf(entry);
+    if (!text) return [];
+    return text.lines
+      .filter((_, index) => holdsAll(foldedLine(text, index), terms))
+      .map((line) => ({ entry, title: text.title, line }));
+  }
+
+  private async read(entry: Entry): Promise<ItemText | null> {
+    const text = await this.core.library
+      .view(entry, async (item, folder) =>
+        itemTextOf(item.title, (await contentsOf(item, folder)).flatMap(linesOf)),
+      )
+      .catch(() => null);
+    if (text) this.folded.set(entry, text.folded);
+    return text;
   }
 }
