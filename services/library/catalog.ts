@@ -28,10 +28,7 @@ export class Catalog {
       if (wins) this.byId.set(entry.id, entry);
       if (rival) replaced.push(wins ? rival.key : key);
     }
-    const all = [...this.byId.values()].sort(newestFirst);
-    this.shelves.setState(
-      Object.fromEntries(KINDS.map((kind) => [kind, all.filter((entry) => entry.kind === kind)])),
-    );
+    this.shelve();
     return replaced;
   }
 
@@ -51,10 +48,22 @@ export class Catalog {
     this.shelves.setState({ [entry.kind]: shelf });
   }
 
+  putAll(entries: readonly Entry[]): void {
+    for (const entry of entries) this.byId.set(entry.id, entry);
+    this.shelve();
+  }
+
   drop(entry: Entry): void {
     const shelf = this.shelfWithout(entry);
     this.byId.delete(entry.id);
     this.shelves.setState({ [entry.kind]: shelf });
+  }
+
+  private shelve(): void {
+    const all = [...this.byId.values()].sort(newestFirst);
+    this.shelves.setState(
+      Object.fromEntries(KINDS.map((kind) => [kind, all.filter((entry) => entry.kind === kind)])),
+    );
   }
 
   private shelfWithout({ kind, id }: Entry): Entry[] {

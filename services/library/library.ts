@@ -6,6 +6,7 @@ import { AppError, failAs } from "@/utils/failure";
 import { deserialize, serialize } from "@/utils/records/format";
 import { filesOf, itemSchema, KINDS, recordSchema, settle } from "@/utils/records/items";
 import type { Item, ItemRecord, ItemRef, Kind } from "@/utils/records/items";
+import { saveBatch, type Arrival } from "./batch";
 import { Catalog } from "./catalog";
 import { entryOf, keyOf, type Entry } from "./entries";
 import { Folder, folderOf, itemFileName, LIBRARY_FOLDER, pathOf, revisionOfFile } from "./folder";
@@ -88,6 +89,17 @@ export class Library {
     });
   }
 
+  /** Saves many items as one, less any that changed since it was prepared. Resolves with how many it saved. */
+  putAll(arrivals: readonly Arrival[], afterEach: () => Promise<void>): Promise<number> {
+    return this.inTurn(async () => {
+      const current = arrivals.filter(({ item, entry }) => this.catalog.get(item.id) === entry);
+      const items = await saveBatch(this.device, current, afterEach);
+      this.catalog.putAll(items.map(entryOf));
+      for (const item of items) this.events.emit("saved", item);
+      return items.length;
+    });
+  }
+
   update<K extends Kind>(ref: ItemRef<K>, change: Change<K>): Promise<Item<K>> {
     return this.inTurn(async () => {
       const old = await this.current(ref);
@@ -118,6 +130,12 @@ export class Library {
       for (const entry of entries) this.events.emit("removed", entry);
       await finishWipe(this.device);
     }).catch(failAs("save_failed"));
+  }
+
+  /** Brings the catalog and the storage into line, as a launch does. Call it before preparing a `putAll`. */
+  async catchUp(): Promise<void> {
+    await this.inTurn(() => finishRemovals(this.device));
+    await this.adoptStrays();
   }
 
   /** Lists folders that have no record, as an iOS restore leaves them. Resolves with how many there were. */

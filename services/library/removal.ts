@@ -1,5 +1,6 @@
 import type { Device } from "@/services/device/device";
 import { CACHE } from "@/services/device/storage";
+import { undoBatch } from "./batch";
 import { parseKey, type Entry } from "./entries";
 import { folderOf } from "./folder";
 import { memoKey } from "./memos";
@@ -30,14 +31,15 @@ export async function finishWipe({ files, keyValue }: Storage): Promise<void> {
   await keyValue.multiRemove([WIPING]);
 }
 
-/** Finishes every removal that was marked, and resolves with the keys that are left. */
+/** Finishes every removal that was marked, that of an interrupted batch too, and resolves with the keys that are left. */
 export async function finishRemovals(storage: Storage): Promise<readonly string[]> {
   const keys = await storage.keyValue.getAllKeys();
   if (keys.includes(WIPING)) return finishWipe(storage).then(() => []);
+  const undone = await undoBatch(storage, keys);
   const marks = keys.filter((key) => key.startsWith(REMOVING));
   for (const entry of marks.flatMap((mark) => parseKey(mark.slice(REMOVING.length)) ?? [])) {
     await storage.keyValue.multiRemove([entry.key, ...keys.filter((key) => parseKey(key)?.id === entry.id)]);
     await finishRemoval(storage, entry);
   }
-  return marks.length > 0 ? storage.keyValue.getAllKeys() : keys;
+  return undone || marks.length > 0 ? storage.keyValue.getAllKeys() : keys;
 }

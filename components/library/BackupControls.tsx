@@ -1,0 +1,86 @@
+import { useState } from "react";
+import { useStore } from "zustand";
+import { AppText } from "@/components/common/AppText";
+import { Button } from "@/components/common/Button";
+import { RowGroup } from "@/components/common/Layout";
+import { SwitchRow } from "@/components/common/Row";
+import { Banner, ProgressBar } from "@/components/common/States";
+import { useServices } from "@/context/services";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useWords } from "@/hooks/useWords";
+import type { Backups, BackupState } from "@/services/backup/backups";
+
+/** Progress is announced in steps of this many percent. */
+const SPOKEN_STEP = 25;
+
+/** Back Up and Restore. The one that runs turns into Cancel, so focus stays where it is. */
+export function BackupControls({ backups }: { backups: Backups }) {
+  const { library } = useServices();
+  const { t, words } = useWords();
+  const { running, outcome } = useStore(backups.state);
+  const empty = useStore(library.catalog.shelves, (shelves) =>
+    Object.values(shelves).every(({ length }) => !length),
+  );
+  const [audio, setAudio] = useState(true);
+  const busy = running && t("backup.busy");
+  const cancel = { ...words("common.cancel"), icon: "close", onPress: () => backups.cancel() } as const;
+  const { path } = outcome ?? {};
+  return (
+    <>
+      {running?.task === "backUp" ? (
+        <Button {...cancel} />
+      ) : (
+        <Button
+          {...words("backup.backUp")}
+          variant="filled"
+          icon="archive-outline"
+          unavailable={busy ?? (empty ? t("backup.empty") : undefined)}
+          onPress={() => void backups.backUp({ audio })}
+        />
+      )}
+      {running?.task === "backUp" && <Progress {...running} />}
+      <RowGroup>
+        <SwitchRow
+          {...words("backup.audio")}
+          icon="mic-outline"
+          unavailable={busy}
+          value={audio}
+          onChange={setAudio}
+        />
+      </RowGroup>
+      {running?.task === "restore" ? (
+        <Button {...cancel} />
+      ) : (
+        <Button
+          {...words("backup.restore")}
+          icon="download-outline"
+          unavailable={busy}
+          onPress={() => void backups.restore()}
+        />
+      )}
+      {running?.task === "restore" && <Progress {...running} />}
+      {outcome && (
+        <Banner tone={outcome.tone} text={outcome.text}>
+          {path && (
+            <Button
+              {...words("backup.share")}
+              size="small"
+              icon="share-outline"
+              onPress={() => void backups.share(path)}
+            />
+          )}
+        </Banner>
+      )}
+      <AppText color="textMuted">{t("backup.about")}</AppText>
+    </>
+  );
+}
+
+function Progress({ task, percent }: NonNullable<BackupState["running"]>) {
+  const { t } = useWords();
+  const textAt = (value: number) => t(`backup.${task}.working`, { percent: value });
+  useAnnouncement(textAt(Math.min(percent - (percent % SPOKEN_STEP), 100 - SPOKEN_STEP)), {
+    topic: "backup",
+  });
+  return <ProgressBar text={textAt(percent)} fraction={percent / 100} />;
+}

@@ -1,0 +1,21 @@
+import { useEffect, useEffectEvent, useState } from "react";
+import { useServices } from "@/context/services";
+import { Backups, clearLeftovers } from "@/services/backup/backups";
+
+/** A screen's Back Up and Restore. Leaving the screen cancels the one that is running. */
+export function useBackups(onRestored: () => void): Backups {
+  const services = useServices();
+  const [backups] = useState(() => new Backups(services));
+  const restored = useEffectEvent(onRestored);
+  useEffect(() => {
+    void services.notices.attempt(clearLeftovers(services));
+    const unsubscribe = backups.state.subscribe(({ outcome }, { running }) => {
+      if (running?.task === "restore" && outcome?.tone === "success") restored();
+    });
+    return () => {
+      unsubscribe();
+      backups.cancel();
+    };
+  }, [services, backups]);
+  return backups;
+}
