@@ -1,7 +1,10 @@
 import { createAudioPlayer, type AudioStatus } from "expo-audio";
 import type { Sound, SoundOptions } from "@/services/device/audio";
+import { setAudioUses } from "./audioMode";
 
 const LOAD_TIMEOUT_MS = 15_000;
+/** iOS tells that a player has stopped before it tells that the sound has ended. */
+const END_SEC = 0.1;
 
 export async function openSound(uri: string, { onStatus, title }: SoundOptions): Promise<Sound> {
   // Left to itself, a player that pauses ends the iOS audio session, and a recording or a reading with it.
@@ -13,6 +16,7 @@ export async function openSound(uri: string, { onStatus, title }: SoundOptions):
     player.pause();
     player.remove();
     player.release();
+    if (title) void Promise.allSettled([setAudioUses({ lockScreen: false })]);
   };
 
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -30,14 +34,19 @@ export async function openSound(uri: string, { onStatus, title }: SoundOptions):
   }
 
   let sounding = false;
-  hear = ({ currentTime: positionSec, error, didJustFinish, isBuffering }) => {
-    if (error || didJustFinish) return onStatus({ positionSec, phase: error ? "failed" : "ended" });
+  hear = ({ error, didJustFinish }) => {
     // A status can be older than the last call to the player, so the player itself is asked.
-    if (isBuffering || !(sounding || player.playing)) return;
-    sounding = player.playing;
-    onStatus({ positionSec, phase: sounding ? "playing" : "interrupted" });
+    const { currentTime: positionSec, duration, playing, isBuffering } = player;
+    if (error) return onStatus({ positionSec, phase: "failed" });
+    if (!didJustFinish && (isBuffering || !(sounding || playing))) return;
+    sounding = playing && !didJustFinish;
+    const atEnd = didJustFinish || (duration > 0 && positionSec > duration - END_SEC);
+    onStatus({ positionSec, phase: sounding ? "playing" : atEnd ? "ended" : "interrupted" });
   };
-  if (title) player.setActiveForLockScreen(true, { title });
+  if (title) {
+    await Promise.allSettled([setAudioUses({ lockScreen: true })]);
+    player.setActiveForLockScreen(true, { title }, { showSeekBackward: true, showSeekForward: true });
+  }
   return {
     durationSec: player.duration,
     play() {

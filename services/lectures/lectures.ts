@@ -1,7 +1,13 @@
 import type { Core } from "@/services/core";
-import type { JobHandler } from "@/services/jobs/handler";
+import { summarizeJob, transcribeJob } from "./lectureJobs";
+import { Recorder } from "./recorder";
 
-export function createLectures(_core: Core) {
-  const jobs: Partial<Record<"transcribe" | "summarize", JobHandler>> = {};
-  return { jobs, recover: async () => undefined, abandon: async () => undefined };
+export function createLectures(core: Core) {
+  const recorder = new Recorder(core);
+  return {
+    recorder,
+    jobs: { transcribe: transcribeJob(core), summarize: summarizeJob(core) },
+    recover: () => recorder.recover(),
+    abandon: () => recorder.abandon(),
+  };
 }

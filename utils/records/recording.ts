@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { summaryStyleSchema } from "@/contract/requests";
+import { findJob, isPending } from "./jobs";
 import { fileSchema, idSchema, momentSchema, recordShape } from "./shared";
 
 export const recordingRecordSchema = z.object({
@@ -23,11 +24,18 @@ const summarySchema = z.object({
 });
 export type Summary = z.infer<typeof summarySchema>;
 
+/** The microphone was taken away `at` seconds into the audio, as by a call, and `seconds` of the lecture were missed. */
+const interruptionSchema = z.object({ at: z.number(), seconds: z.number() });
+export type Interruption = z.infer<typeof interruptionSchema>;
+
 export const recordingSchema = recordingRecordSchema.extend({
   body: z.object({
     summaries: z.array(summarySchema),
     /** In seconds. */
     bookmarks: z.array(z.number()),
+    interruptions: z.array(interruptionSchema).optional(),
+    /** The language that the student says the lecture is in. */
+    namedLanguage: z.string().optional(),
     /** The student removed the audio to free space, or restored a backup made without it. */
     audioRemoved: z.boolean(),
   }),
@@ -40,6 +48,14 @@ export const recordingFiles = (recording: Recording) => [
   ...recording.body.summaries.map((summary) => summary.text),
 ];
 
+/** Only the recorder ends `recording`, and only an upload begins `transcribing`. The rest follows from the item. */
 export function settleRecording(recording: Recording): void {
-  if (recording.transcript) recording.status = "transcribed";
+  const job = findJob(recording, "transcribe");
+  if (isPending(job)) recording.status = recording.status === "transcribing" ? "transcribing" : "saved";
+  else if (recording.transcript) recording.status = "transcribed";
+  else if (job) recording.status = "failed";
+  else if (recording.status !== "recording") recording.status = "saved";
 }
+
+export const summaryOf = ({ body }: Recording, style: string) =>
+  body.summaries.find((summary) => summary.style === style);

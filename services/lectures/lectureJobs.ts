@@ -1,0 +1,87 @@
+import { LIMITS } from "@/contract/limits";
+import { plainText } from "@/contract/plainText";
+import { summaryStyleSchema } from "@/contract/requests";
+import type { Core } from "@/services/core";
+import { defineJob } from "@/services/jobs/handler";
+import { improvesOn, savedTextOf } from "@/services/jobs/live";
+import { pathOf, type Folder } from "@/services/library/folder";
+import type { Change } from "@/services/library/library";
+import { AppError, failureOf } from "@/utils/failure";
+import { timedText } from "@/utils/lectures/timedText";
+import type { ItemRef } from "@/utils/records/items";
+import { addJob } from "@/utils/records/jobs";
+import { summaryOf, type Recording } from "@/utils/records/recording";
+import { savedTextSchema, type SavedText } from "@/utils/records/shared";
+
+/** The old transcript stays until the new one has come. Without a language, the relay listens for it. */
+export const transcribeAgain = ({ library }: Core, ref: ItemRef<"recording">, language?: string) =>
+  library.update(ref, (recording) => {
+    recording.body.namedLanguage = language;
+    addJob(recording, "transcribe");
+  });
+
+export const transcribeJob = ({ library }: Core) =>
+  defineJob<"recording">({
+    atOnce: 2,
+    async run({ ref, language, call }) {
+      // On a full disk the status cannot be saved, and the upload should go all the same.
+      const mark = (status: Recording["status"]) =>
+        Promise.allSettled([library.update(ref, (recording) => void (recording.status = status))]);
+      await mark("transcribing");
+      const { audioPath, body } = await library.load(ref);
+      if (body.audioRemoved) throw new AppError("gone");
+      try {
+        const heard = await call(
+          "transcribe",
+          { language: body.namedLanguage },
+          { file: pathOf(ref, audioPath) },
+        );
+        return async (recording, folder) => {
+          recording.transcript = await folder.write(timedText(heard, language));
+          recording.language = heard.language;
+          recording.durationSec = heard.durationSec || recording.durationSec;
+        };
+      } catch (error) {
+        // The job may now wait for a connection. One that was stopped has been replaced or deleted.
+        if (failureOf(error).error !== "stopped") void mark("saved");
+        throw error;
+      }
+    },
+  });
+
+async function transcriptOf({ transcript }: Recording, folder: Folder): Promise<SavedText> {
+  if (!transcript) throw new AppError("gone");
+  return folder.read(transcript, savedTextSchema);
+}
+
+export function summarizeJob({ library, device }: Core) {
+  /** A summary carries its transcript's gaps, so that it says what it cannot cover. */
+  const store =
+    (subject: string, summary: SavedText): Change<"recording"> =>
+    async (recording, folder) => {
+      const { gaps } = await transcriptOf(recording, folder);
+      const others = recording.body.summaries.filter(({ style }) => style !== subject);
+      recording.body.summaries = others.concat({
+        id: device.system.newId(),
+        recordingId: recording.id,
+        style: summaryStyleSchema.parse(subject),
+        text: await folder.write({ ...summary, ...(gaps && { gaps }) }),
+        createdAt: new Date().toISOString(),
+      });
+    };
+
+  return defineJob<"recording">({
+    atOnce: 3,
+    async run({ ref, subject, language, call }) {
+      const text = plainText((await library.view(ref, transcriptOf)).blocks);
+      if (text.length > LIMITS.summaryChars) throw new AppError("too_large");
+      const reading = await call("summarize", { text, style: summaryStyleSchema.parse(subject), language });
+      return store(subject, savedTextOf(reading, language));
+    },
+    keep: (subject, partial) => async (recording, folder) => {
+      const old = summaryOf(recording, subject);
+      const stored = old && (await folder.read(old.text, savedTextSchema).catch(() => null));
+      if (partial && improvesOn(partial, stored)) await store(subject, partial)(recording, folder);
+    },
+  });
+}
