@@ -45,7 +45,7 @@ function RecordingDetail({ recording, params }: { recording: Recording; params: 
       <AudioPanel recording={recording} player={player} />
       <SummaryPanel recording={recording} {...texts} />
       <ButtonRow>
-        {recording.transcript && <ExportPdfButton recording={recording} part="transcript" />}
+        <ExportPdfButton recording={recording} part="transcript" />
         <DeleteButton item={recording} />
       </ButtonRow>
       {recording.transcript && (

@@ -39,15 +39,15 @@ export function SummaryPanel({ recording, style, summary, transcript, choose }: 
         {...words("summary.make")}
         variant="filled"
         icon="sparkles-outline"
-        unavailable={offline ?? (recording.transcript ? silent : t("summary.needsTranscript"))}
+        unavailable={offline ?? (recording.transcript ? silent : t("export.noTranscript"))}
         onPress={() => void services.notices.attempt(requestJob(services, recording, "summarize", style))}
       />
       {(kept || summary.view.job) && (
-        <SectionCard title={t(`summary.titles.${style}`)} section={summary.section}>
+        <SectionCard title={t(`export.summary.${style}`)} section={summary.section}>
           <JobStatus item={recording} view={summary.view} />
         </SectionCard>
       )}
-      {kept && <ExportPdfButton recording={recording} part={style} />}
+      <ExportPdfButton recording={recording} part={style} />
     </>
   );
 }

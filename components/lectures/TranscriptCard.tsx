@@ -32,7 +32,7 @@ export function TranscriptCard({
   useAnnouncement(noSpeech ?? section.warnings.join("\n"), { spoken: true });
   return (
     <SectionCard
-      title={t("transcript.title")}
+      title={t("export.transcript")}
       section={section}
       renderBlock={(block) => text && <TimedParagraph {...block} {...timing} text={text} />}
     >

@@ -36,8 +36,12 @@ export class Takes {
    * erase the file, so a copy is kept. If there is no room for one, the take ends.
    */
   async secure(): Promise<void> {
-    if (this.open)
-      await keepSpare(this.core.device.files, this.ref, this.open.path).catch(() => this.change());
+    try {
+      await this.moveStopped();
+      if (this.open) await keepSpare(this.core.device.files, this.ref, this.open.path);
+    } catch {
+      await this.change();
+    }
   }
 
   async release(): Promise<void> {

@@ -1,3 +1,5 @@
+import { FakeMicrophone } from "./microphone";
+
 /** One open file. Time passes only when the test calls `advance` or `finish`. */
 class FakeSound {
   playing = false;
@@ -52,8 +54,9 @@ class FakeSound {
   }
 }
 
-export const fakeAudio = ({ storage }) => ({
+export const fakeAudio = ({ storage, launch }) => ({
   prepare: async () => undefined,
+  microphone: new FakeMicrophone(storage, launch),
   /** Every sound that was opened, in order. */
   sounds: [],
   /** How long every file says that it is. One that holds the word "unplayable" does not open. */
