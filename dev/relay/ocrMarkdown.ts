@@ -1,5 +1,5 @@
 import type { Line, Paragraph } from "tesseract.js";
-import { escapeText } from "@/server/services/reading/escapeText";
+import { escapeMarkup } from "@/server/services/reading/escapeText";
 
 /** Below this, out of 100, a line is a drawing or a shadow that was taken for letters. */
 const LEAST_CONFIDENCE = 40;
@@ -9,7 +9,7 @@ const isPrint = (line: Line) => line.confidence >= LEAST_CONFIDENCE && /[\p{L}\p
 
 function textOf(lines: Line[]): string {
   const wrapped = lines.map((line) => line.text.trim()).join("\n");
-  return escapeText(wrapped.replace(/(?<=\p{Ll})-\n(?=\p{Ll})/gu, "").replaceAll("\n", " "));
+  return escapeMarkup(wrapped.replace(/(?<=\p{Ll})-\n(?=\p{Ll})/gu, "").replaceAll("\n", " "));
 }
 
 function isTitle(line: Line, standsAlone: boolean, body: Line[]): boolean {

@@ -52,6 +52,10 @@ export class RequestMeter implements Meter {
     });
   }
 
+  keep(): void {
+    this.requests = Math.max(0, this.requests - 1);
+  }
+
   refund(): Promise<void> {
     return this.inTurn(() => this.giveBack(Math.min(1, this.requests), 0));
   }

@@ -29,6 +29,8 @@ export interface Meter {
   charge(keep: number): Promise<boolean>;
   /** Gives one back. */
   refund(): Promise<void>;
+  /** Makes one charge final, for a page that has been delivered. */
+  keep(): void;
   /** Counts audio against the relay's daily ceiling, and rejects with `busy` past it. */
   chargeAudio(seconds: number): Promise<void>;
 }

@@ -3,6 +3,7 @@ import type { Block } from "@/contract/blocks";
 import { chunkAt, plainText } from "@/contract/plainText";
 import type { Reading } from "@/contract/results";
 import { readMarkdown } from "@/server/services/reading/readMarkdown";
+import { withSpokenSigns } from "@/server/services/reading/spokenSigns";
 import { writeReading } from "@/server/services/reading/writeReading";
 import { RelayError } from "@/server/services/relayError";
 import { isBlank } from "@/server/services/vision/blank";
@@ -56,7 +57,7 @@ async function readyPicture(path: string, language: string): Promise<ReadyPart[]
 }
 
 async function readPart(part: ReadyPart, language: string, work: Work): Promise<Omit<Reading, "text">> {
-  if (part.kind === "blocks") return part;
+  if (part.kind === "blocks") return { blocks: await withSpokenSigns(part.blocks, language) };
   if (part.kind === "markdown") return readMarkdown(part.markdown, language);
   return writeReading(unheard(work), altTextPrompt(part.jpeg, language));
 }

@@ -37,6 +37,7 @@ export async function readPages(
       prepared = await charges.admit(() => prepareFirstAlone(page, signal));
       if (!prepared) return null;
       const reading = await prepared.read({ ...(page === numbers[0] ? work : unheard(work)), signal });
+      if (prepared.usesModel) work.meter.keep();
       return { number: page, ...reading, image: prepared.image };
     } catch (error) {
       if (signal.aborted || !(error instanceof RelayError)) throw error;

@@ -1,5 +1,6 @@
 import path from "node:path";
 import workerpool, { type Pool } from "workerpool";
+import { startProcessPool } from "@/server/services/processPool";
 import type { MathOutcome, MathTask } from "./tasks";
 
 interface LaneLimits {
@@ -23,17 +24,11 @@ export class Lane {
     const { workers, maxElements, timeLimitMs } = this.limits;
     clearTimeout(this.idleTimer);
     this.running += 1;
-    this.pool ??= workerpool.pool(path.join(__dirname, "worker.ts"), {
-      // A thread that runs out of memory can take the whole relay with it.
-      workerType: "process",
-      maxWorkers: workers,
-      workerTerminateTimeout: 100,
-      forkOpts: {
-        execArgv: ["--require", require.resolve("tsx/cjs"), "--max-old-space-size=256"],
-        // The libraries' warnings quote the formula, and the relay logs no content.
-        stdio: ["ignore", "ignore", "ignore", "ipc"],
-      },
-    });
+    this.pool ??= startProcessPool(
+      path.join(__dirname, "worker.ts"),
+      { maxWorkers: workers, workerTerminateTimeout: 100 },
+      ["--max-old-space-size=256"],
+    );
     try {
       // The clock starts when the worker does: neither the queue nor loading counts against a formula.
       const job = this.pool.exec(task, [{ latex, locale, maxElements }], {

@@ -112,3 +112,10 @@ test("other files are refused by their cause", async () => {
   }
   await assert.rejects(read("Page\f".repeat(2001)), refusal("too_large", "too_many_pages"));
 });
+
+test("signs that voices skip are put into words", async () => {
+  assert.deepEqual(outline(await firstPage("7. If x < 3, stop.\n\nIf x > 3, pay $5.")), [
+    "list 0: 7. If x is less than 3, stop.",
+    "paragraph: If x is greater than 3, pay $5.",
+  ]);
+});

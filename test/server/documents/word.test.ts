@@ -73,7 +73,7 @@ test("what is printed is read as typed, and what is not is left out", async () =
   );
   assert.deepEqual(outline(page), [
     "paragraph: # 2*3*4 is $5 and $x$ <figure>",
-    "list 0: 1. Name 10⁻³",
+    "list 0: 1. Name 10 to the negative 3 power",
     "paragraph: In a control [1]",
     "paragraph: [1] A source.",
     "paragraph: In a box.",

@@ -25,7 +25,7 @@ export function fakeWork(overrides: Partial<Work> = {}): Work & { events: Stream
     },
     signal: new AbortController().signal,
     scratchFolder: () => (folder ??= mkdtemp(path.join(scratchRoot, "work-"))),
-    meter: { charge: async () => true, refund: async () => {}, chargeAudio: async () => {} },
+    meter: { charge: async () => true, keep() {}, refund: async () => {}, chargeAudio: async () => {} },
     ...overrides,
     emit(event) {
       events.push(event);

@@ -11,6 +11,7 @@ export async function upload(
   const meter = {
     charged: 1,
     charge: async (keep) => left - meter.charged > keep && ++meter.charged > 0,
+    keep() {},
     refund: async () => void meter.charged--,
     chargeAudio: () => Promise.reject(new Error("There is no audio here")),
   };

@@ -1,5 +1,5 @@
 import { paginate, paragraphSize, type Placed } from "@/server/services/documents/parsing/paginate";
-import { escapeText } from "@/server/services/reading/escapeText";
+import { escapeMarkup } from "@/server/services/reading/escapeText";
 
 /** The same content as Markdown, and as the plain words that size it and tell its language. */
 export interface Written {
@@ -19,7 +19,7 @@ export interface Piece extends Written, Placed {
 
 export function plain(words: string): Written {
   const text = words.replace(/\s+/g, " ");
-  return { text, markdown: text.replace(/\S(?:.*\S)?/, escapeText) };
+  return { text, markdown: text.replace(/\S(?:.*\S)?/, escapeMarkup) };
 }
 
 export function joined(all: Written[], gap = ""): Written {
