@@ -1,15 +1,14 @@
-import { useEffect, useRef } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/common/AppText";
-import { Control, type ControlAction } from "@/components/common/Control";
+import type { ControlAction } from "@/components/common/Control";
 import { stylesFor, useLook } from "@/context/look";
-import { useReader, useReveal } from "@/context/reading";
-import { useCondition, useServices } from "@/context/services";
+import { useCondition } from "@/context/services";
 import type { Block } from "@/contract/blocks";
 import { plainText } from "@/contract/plainText";
 import { useReaderState } from "@/hooks/useReading";
-import { useWords } from "@/hooks/useWords";
 import { directionOf } from "@/utils/languages";
+import { Highlight } from "./Highlight";
+import { Readable } from "./Readable";
 
 export interface BlockProps {
   section: string;
@@ -21,29 +20,32 @@ export interface BlockProps {
   actions?: readonly ControlAction[];
 }
 
+export interface ParagraphProps extends BlockProps {
+  /** The block's sentences that it holds, if not all of them. */
+  from?: number;
+  to?: number;
+  /** What a screen reader says before the text. */
+  kind?: string;
+  bold?: boolean;
+}
+
 /** The sentence of this block that the reader is at, or -1. */
 export const useCurrentSentence = ({ section, index }: Pick<BlockProps, "section" | "index">) =>
   useReaderState(({ place }) => (place?.section === section && place.block === index ? place.sentence : -1));
 
-/** A block of text: one swipe for a screen reader, and one tap to read from it. */
-export function Paragraph({ section, index, block, language, actions = [] }: BlockProps) {
+/** A block of text, with the reader's sentence highlighted. */
+export function Paragraph(props: ParagraphProps) {
+  const { section, index, block, language, actions, from = 0, to = Infinity, kind, bold } = props;
   const styles = useStyles();
   const { space, direction } = useLook();
-  const { t } = useWords();
-  const { narrator } = useServices();
   const screenReader = useCondition("screenReader");
-  const reader = useReader();
-  const reveal = useReveal();
   const current = useCurrentSentence({ section, index });
-  const highlight = useRef<View>(null);
-  useEffect(() => {
-    if (current >= 0) reveal(highlight.current);
-  }, [reveal, current]);
+  const isRead = current >= from && current < to;
 
-  const place = { section, block: index, sentence: 0 };
-  const textOf = (from: number, to?: number) =>
-    plainText([{ ...block, sentences: block.sentences.slice(from, to) }]);
-  const whole = textOf(0);
+  const place = { section, block: index, sentence: from };
+  const textOf = (start: number, end: number) =>
+    plainText([{ ...block, sentences: block.sentences.slice(start, end) }]);
+  const whole = textOf(from, to);
   const run = (text: string) =>
     text !== "" && (
       <AppText
@@ -52,7 +54,7 @@ export function Paragraph({ section, index, block, language, actions = [] }: Blo
         selectable={!(screenReader && Platform.OS === "android")}
         language={language}
         variant={block.type === "heading" && block.level <= 2 ? "subtitle" : "reading"}
-        bold={block.type === "heading"}
+        bold={bold || block.type === "heading"}
         style={block.type === "code" && styles.code}
       >
         {text}
@@ -60,19 +62,14 @@ export function Paragraph({ section, index, block, language, actions = [] }: Blo
     );
 
   return (
-    <Control
+    <Readable
+      place={place}
       role={block.type === "heading" ? "heading" : "text"}
       // The screen's title is level 1, and each card's is level 2.
       level={block.type === "heading" ? 3 : undefined}
-      label={whole}
-      hint={t("reader.paragraphHint")}
+      label={kind ? `${kind} ${whole}` : whole}
       language={language}
-      onPress={() => reader.play(place)}
-      actions={[
-        { label: t("reader.fromHere"), run: () => reader.play(place) },
-        { label: t("reader.pause.label"), run: () => narrator.silence() },
-        ...actions,
-      ]}
+      actions={actions}
       style={[
         styles.paragraph,
         directionOf(language) !== direction && styles.opposite,
@@ -85,33 +82,22 @@ export function Paragraph({ section, index, block, language, actions = [] }: Blo
         </AppText>
       )}
       <View style={styles.lines}>
-        {run(current < 0 ? whole : textOf(0, current))}
-        {current >= 0 && (
-          <View ref={highlight} collapsable={false} testID="current-sentence" style={styles.current}>
-            {run(textOf(current, current + 1))}
-          </View>
+        {run(isRead ? textOf(from, current) : whole)}
+        {isRead && (
+          <Highlight place={{ ...place, sentence: current }}>{run(textOf(current, current + 1))}</Highlight>
         )}
-        {current >= 0 && run(textOf(current + 1))}
+        {isRead && run(textOf(current + 1, to))}
       </View>
-    </Control>
+    </Readable>
   );
 }
 
-const useStyles = stylesFor(({ colors, space, corner }) =>
+const useStyles = stylesFor(({ space, corner }) =>
   StyleSheet.create({
     paragraph: { flexDirection: "row", gap: space.sm, paddingVertical: space.sm, borderRadius: corner.small },
     opposite: { flexDirection: "row-reverse" },
     bullet: { flexShrink: 0 },
     lines: { flex: 1 },
-    current: {
-      paddingHorizontal: space.sm,
-      paddingVertical: 2,
-      borderStartWidth: 4,
-      borderStartColor: colors.primary,
-      borderTopEndRadius: corner.small,
-      borderBottomEndRadius: corner.small,
-      backgroundColor: colors.highlight,
-    },
     code: { fontFamily: Platform.select({ ios: "Menlo", default: "monospace" }) },
   }),
 );

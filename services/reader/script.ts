@@ -1,6 +1,7 @@
 import type { TFunction } from "i18next";
 import { splitGraphemes } from "unicode-segmenter/grapheme";
-import type { Block, Table } from "@/contract/blocks";
+import type { Block, Phrase, Table } from "@/contract/blocks";
+import { HEADER_ROW, sentenceOfRow, tableSpeech } from "@/utils/explore/tableSpeech";
 import { phraseAt, type Place, type Section } from "@/utils/sections";
 import { speechOf, type Speech } from "@/utils/speech";
 
@@ -10,9 +11,32 @@ export const tableSizeText = (t: TFunction, { header, rows }: Table) =>
     columns: t("reader.columns", { count: header.length }),
   });
 
+/** What to know of a table before its cells. */
+export const tableFacts = (t: TFunction, table: Table): string[] => [
+  tableSizeText(t, table),
+  ...(table.estimated ? [t("explore.table.estimated")] : []),
+];
+
 function opening(t: TFunction, block: Block): string[] {
-  if (block.type === "table" && block.table) return [tableSizeText(t, block.table)];
+  if (block.type === "table" && block.table) return tableFacts(t, block.table);
   return block.type === "figure" ? [t("reader.figure")] : [];
+}
+
+function sentenceSpeech(
+  t: TFunction,
+  block: Block,
+  sentence: number,
+  phrase: Phrase,
+  language: string,
+): Speech[] {
+  if (block.type === "table" && block.table) {
+    // A row's own sentence leaves out its empty cells, because "blank" is in the app's language.
+    const row = sentence - sentenceOfRow(block.table, 0);
+    if (row >= HEADER_ROW) return tableSpeech(t, block.table, language).row(row);
+  }
+  // A figure is read as it is shown: its line and its description, with its numbers only offered.
+  const offersData = block.type === "figure" && block.table && sentence === block.sentences.length - 1;
+  return [...speechOf(phrase, language), ...(offersData ? [{ text: t("explore.figure.hasData") }] : [])];
 }
 
 /** All that is said at a place: its sentence, and whatever the student should hear before it. */
@@ -26,7 +50,9 @@ export function scriptAt(t: TFunction, section: Section, place: Place): Speech[]
   ];
   return [
     ...before.map((text) => ({ text })),
-    ...(phrase ? speechOf(phrase, block?.language ?? section.language) : []),
+    ...(block && phrase
+      ? sentenceSpeech(t, block, place.sentence, phrase, block.language ?? section.language)
+      : []),
   ];
 }
 

@@ -35,13 +35,12 @@ export async function installSwiping(source) {
     });
   };
 
-  const phraseOf = async (stop) =>
-    stop.matches("[role], [aria-label], input, textarea, img")
-      ? within(stop, (reader) => reader.lastSpokenPhrase())
-      : [stop.innerText, ...[...stop.querySelectorAll("[role=img]")].map(({ ariaLabel }) => ariaLabel)]
-          .join(" ")
-          .replace(/\s+/g, " ")
-          .trim();
+  async function phraseOf(stop) {
+    if (stop.matches("[role], [aria-label], input, textarea, img")) {
+      return within(stop, (reader) => reader.lastSpokenPhrase());
+    }
+    return stop.querySelector("[role=img]")?.ariaLabel ?? stop.innerText.replace(/\s+/g, " ").trim();
+  }
 
   function land(stop) {
     if (!stop || stop === cursor) return null;
