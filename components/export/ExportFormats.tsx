@@ -21,13 +21,15 @@ export function ExportFormats({ item, sheet }: { item: Item<ListedKind>; sheet: 
       onPress={() => start({ format })}
     />
   );
-  if (progress) return <ProgressBar {...progress} />;
   return (
-    <RowGroup>
-      {row("pdf", "document-outline")}
-      {row("html", "globe-outline")}
-      {row("text", "document-text-outline")}
-      {item.kind === "recording" && row("audio", "mic-outline", whyNoAudio(t, item))}
-    </RowGroup>
+    <>
+      {progress && <ProgressBar {...progress} />}
+      <RowGroup>
+        {row("pdf", "document-outline")}
+        {row("html", "globe-outline")}
+        {row("text", "document-text-outline")}
+        {item.kind === "recording" && row("audio", "mic-outline", whyNoAudio(t, item))}
+      </RowGroup>
+    </>
   );
 }
