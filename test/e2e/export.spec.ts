@@ -1,0 +1,40 @@
+import { readFile } from "node:fs/promises";
+import { readTags } from "@/test/support/pdfTags";
+import { expect, test } from "./support/student";
+
+const QUESTION = "Explain photosynthesis <b>1/2</b> 光合";
+const NAME = "Explain photosynthesis _b_1_2__b_ 光合";
+
+test("a chat exports as a PDF, a web page and plain text, offline", async ({ student, page }) => {
+  await student.open({ settings: { autoRead: false }, query: { screenReader: "1" } });
+  await student.tab("Chat");
+  await student.press("New Chat");
+  await student.ask(QUESTION);
+  await expect(student.button("Copy")).toBeVisible();
+  await expect(student.button("Stop answering")).toBeHidden();
+  await student.setOffline(true);
+
+  async function exported(format, extension) {
+    await student.more(/^Export/);
+    await expect(student.button(format)).toBeVisible();
+    if (format === "PDF") await student.expectAccessible();
+    const [download] = await Promise.all([page.waitForEvent("download"), student.press(format)]);
+    expect(download.suggestedFilename()).toBe(`${NAME}.${extension}`);
+    return readFile(await download.path());
+  }
+
+  const pdf = await readTags(await exported("PDF", "pdf"));
+  expect(pdf).toMatchObject({ title: QUESTION, language: "en" });
+  expect(pdf.texts("H2")).toEqual([QUESTION]);
+  await student.hears("The file is ready to share.", "screenReader");
+  const [date, answer] = pdf.texts("P");
+  await expect(student.sees(answer)).toBeVisible();
+
+  const text = String(await exported("Plain text", "txt"));
+  expect(text).toContain(`${QUESTION}\n${date}\n\n${QUESTION}\n\n`);
+  expect(text).toContain(answer);
+
+  const html = String(await exported("Web page", "html"));
+  expect(html).toContain("<h2>Explain photosynthesis &lt;b&gt;1/2&lt;/b&gt; 光合</h2>");
+  expect(html).toContain(answer);
+});
