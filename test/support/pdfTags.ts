@@ -8,7 +8,7 @@ const textAt = (dict, ...keys) => get(dict, ...keys)?.decodeText();
  * to one tag, both ways round.
  */
 export async function readTags(bytes) {
-  const pdf = await PDFDocument.load(new Uint8Array(bytes), { updateMetadata: false });
+  const pdf = await PDFDocument.load(new Uint8Array(bytes), { updateMetadata: false, parseSpeed: Infinity });
   const root = get(pdf.catalog, "StructTreeRoot");
   const pages = pdf.getPages();
   const contents = pages.map(({ node }) =>

@@ -7,7 +7,8 @@ import { structureOf, type Part, type Run } from "./structure";
 const style = `
 :root { color-scheme: light dark; }
 body { max-width: 42em; margin: auto; padding: 1em; font-size: 1.25rem; overflow-wrap: break-word; }
-math { font-size: 1.15em; white-space: normal; }`;
+math { font-family: math, "DejaVu Math TeX Gyre"; font-size: 1.15em; white-space: normal; }
+[mathvariant^=bold] { font-weight: bold; }`;
 
 function writeRun({ text, formula }: Run, holder: Part): string {
   if (!formula) return escapeHtml(text);

@@ -15,8 +15,8 @@ h3 { font-size: 1.2em; }
 p, pre, table, figure { margin: 0.8em 0; }
 p, pre { white-space: pre-wrap; }
 pre { font: 1em/1.5 Menlo, monospace; }
-ul, ol { padding-inline-start: 1.4em; }
-ol { list-style: none; }
+ul, ol { padding-inline-start: 1.2em; text-indent: 0; }
+ol { list-style: none; text-indent: -1.2em; }
 li { margin: 0.3em 0; }
 figure { padding-inline-start: 0.8em; border-inline-start: 3px solid #767676; }
 table { border-collapse: collapse; }

@@ -29,9 +29,16 @@ function* wordsOf(node: Node, style: CSSStyleDeclaration): Generator<Mark> {
   yield* split(node.textContent ?? "", 0, "word");
 }
 
+function bulletBeside(item: DOMRect, style: CSSStyleDeclaration): Mark {
+  const em = parseFloat(style.fontSize);
+  const x = style.direction === "rtl" ? item.right + em / 2 : item.left - em;
+  return { kind: "word", text: "•", style, box: new DOMRect(x, item.top + 0.2 * em, em / 2, 1.1 * em) };
+}
+
 function* marksIn(element: Element): Generator<Mark> {
   const style = getComputedStyle(element);
-  const box = element.getBoundingClientRect();
+  const [box = element.getBoundingClientRect()] = element.getClientRects();
+  if (element.matches("ul > li")) yield bulletBeside(box, style);
   if (element.matches("th, td")) yield { kind: "cell", box };
   if (element.localName === "img") yield { kind: "picture", image: element as HTMLImageElement, box, style };
   for (const child of element.childNodes) {

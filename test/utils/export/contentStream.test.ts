@@ -25,19 +25,19 @@ test("an ink survives being written to three decimals", () => {
 
 test.each([
   ["Chromium's colour", "0 0 .0039 rg BT <0B> Tj ET", [[1, "BT <0B> Tj ET"]]],
-  ["Quartz's colour", "/Cs1 cs 0 0\n0.007843137 sc BT [(a)-2(b)]TJ ET", [[2, "BT [(a)-2(b)]TJ ET"]]],
+  ["Quartz's colour", "/Cs1 cs 0 0\n0.007843137 sc BT [(a)-2(b)]TJ ET", [[8, "BT [(a)-2(b)]TJ ET"]]],
   ["scn", "/Cs1 cs 0 0 .0039 scn 0 0 m 1 1 l f*", [[1, "0 0 m 1 1 l f*"]]],
-  ["a grey", ".0039 g BT (a)' ET", [[4161, "BT (a)' ET"]]],
+  ["a grey", ".0039 g BT (a)' ET", [[7, "BT (a)' ET"]]],
   ["a pattern", "0 0 .0039 rg /P1 scn 0 0 1 1 re f", [[0, "0 0 1 1 re f"]]],
   ["a new colour space", "0 0 .0039 rg /Cs2 cs BT (a)Tj ET", [[0, "BT (a)Tj ET"]]],
-  ["a stroke", "0 0 .0039 rg 0 0 .0078 SC 0 0 m 1 1 l S", [[2, "0 0 m 1 1 l S"]]],
+  ["a stroke", "0 0 .0039 rg 0 0 .0078 SC 0 0 m 1 1 l S", [[8, "0 0 m 1 1 l S"]]],
   ["a restored colour", "0 0 .0039 rg q 1 g 0 0 1 1 re W n Q BT (a)Tj ET", [[1, "BT (a)Tj ET"]]],
   [
     "two colours in one text",
     "BT 0 0 .0039 sc (a)Tj 0 0 .0078 sc (b)Tj ET",
     [
       [1, "(a)Tj"],
-      [2, "(b)Tj"],
+      [8, "(b)Tj"],
     ],
   ],
   ["an inline image", "BI /IM true ID (Q f\xff EI", [[0, "BI /IM true ID (Q f\xff EI"]]],
@@ -55,7 +55,7 @@ test("whatever strings and comments hold, each text is tagged with its own ink, 
     setColor,
     show,
     fc.constant("<B f>Tj"),
-    bracket("/Span<</ActualText<FEFF>>>BDC", "EMC ", show),
+    bracket("/Span<</ActualText<FEFF>>>BDC", " EMC", show),
   );
   const { step } = fc.letrec((tie) => ({
     step: fc.oneof(

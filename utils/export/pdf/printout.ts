@@ -16,12 +16,16 @@ export interface Printout extends Pick<Handout, "title" | "language"> {
 
 // Text must be 14 pt or more. Chromium prints a CSS point as a point, and WebKit a little larger, but both shrink
 // every page if anything is wider than the paper. So everything here can wrap or scale.
+// A cell's max-width only limits what it can demand: the table then shares out the page's width.
 const style = `
 @page { margin: ${PAPER_MARGIN}pt; }
 html { -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; }
 body { margin: 0; font-size: 15pt; overflow-wrap: anywhere; font-variant-ligatures: no-common-ligatures; }
+table { width: 100%; }
+th, td { max-width: 4.4em; overflow-wrap: break-word; }
 tr, .equation { break-inside: avoid; }
 img { max-width: 100%; margin: 0.15em 0; vertical-align: middle; }
+.equation { white-space: normal; }
 .equation img { display: block; }`;
 
 /** As many as fit across the page beside the rows' headers. */

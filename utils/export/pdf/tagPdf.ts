@@ -53,5 +53,5 @@ export async function tagPdf(
   catalog.set(PDFName.of("MarkInfo"), context.obj({ Marked: true }));
   catalog.set(PDFName.of("Lang"), PDFHexString.fromText(printout.language));
   pdf.setTitle(printout.title, { showInWindowTitleBar: true });
-  return pdf.save();
+  return pdf.save({ useObjectStreams: true });
 }
