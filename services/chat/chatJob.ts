@@ -3,25 +3,39 @@ import { plainText } from "@/contract/plainText";
 import type { Core } from "@/services/core";
 import { defineJob } from "@/services/jobs/handler";
 import { improvesOn, savedTextOf } from "@/services/jobs/live";
+import { ground } from "@/services/study/grounding";
+import type { Material } from "@/services/study/material";
 import { changeAnswer, messagesUpTo } from "./turns";
 
-export const chatJob = ({ library }: Core) =>
+export const chatJob = ({ library, t }: Core, material: Material) =>
   defineJob<"conversation">({
     atOnce: 2,
     async run({ ref, subject, language, call }) {
       const turn = Number(subject);
-      const earlier = await library.view(ref, (chat, folder) =>
-        messagesUpTo(chat, folder, turn, LIMITS.chatMessages),
-      );
+      const { about, earlier } = await library.view(ref, async (chat, folder) => ({
+        about: chat.about,
+        earlier: await messagesUpTo(chat, folder, turn, LIMITS.chatMessages),
+      }));
       const messages = earlier.map(({ role, text }) => ({ role, text: text.slice(0, LIMITS.contextChars) }));
-      const reading = await call("chat", { messages, language });
+      const grounds = about && (await ground(t, material, about, earlier));
+      const reading = await call("chat", {
+        messages,
+        language,
+        ...(grounds && { material: grounds.material }),
+      });
       const answer = savedTextOf(reading, language);
+      const grounding = grounds?.check(reading.quotes);
       return (chat, folder) =>
-        changeAnswer(chat, folder, turn, () => ({ status: "done", text: reading.text, answer }));
+        changeAnswer(chat, folder, turn, () => ({ status: "done", text: reading.text, answer, grounding }));
     },
     keep: (subject, partial) => (chat, folder) =>
       changeAnswer(chat, folder, Number(subject), ({ answer }) => ({
         status: "failed",
-        ...(partial && improvesOn(partial, answer) && { text: plainText(partial.blocks), answer: partial }),
+        ...(partial &&
+          improvesOn(partial, answer) && {
+            text: plainText(partial.blocks),
+            answer: partial,
+            grounding: undefined,
+          }),
       })),
   });

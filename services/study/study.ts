@@ -1,9 +1,11 @@
-import type { Core } from "@/services/core";
-import type { JobHandler } from "@/services/jobs/handler";
-import type { Search } from "@/services/search/search";
 import { chatJob } from "@/services/chat/chatJob";
+import type { Core } from "@/services/core";
+import type { Search } from "@/services/search/search";
+import { Material } from "./material";
+import { quizJob } from "./quizJob";
 
-export function createStudy(core: Core, _search: Search) {
-  const jobs: Partial<Record<"chat" | "quiz", JobHandler>> = { chat: chatJob(core) };
-  return { jobs };
+/** Questions and quizzes about the student's own material. */
+export function createStudy(core: Core, search: Search) {
+  const material = new Material(core, search);
+  return { material, jobs: { chat: chatJob(core, material), quiz: quizJob(core, material) } };
 }
