@@ -2,10 +2,12 @@ import { placeOfTurn, turnCount } from "@/services/chat/turns";
 import type { JobView } from "@/services/jobs/jobView";
 import { turnSection } from "@/services/library/contents";
 import { sectionFor } from "@/services/reader/sectionFor";
+import type { Quoted } from "@/services/study/quotes";
 import { sheetSchema, type ChatMessage, type Conversation } from "@/utils/records/conversation";
 import type { Section } from "@/utils/sections";
 import { useFiles } from "./useFiles";
 import { useJobs } from "./useJobs";
+import { useQuotes } from "./useQuotes";
 import { useRange } from "./useRange";
 import { useReaderState } from "./useReading";
 import { useWords } from "./useWords";
@@ -19,6 +21,8 @@ export interface ShownTurn {
   answer: ChatMessage;
   section: Section;
   view: JobView;
+  /** The checked sources that are still there. */
+  quotes: Quoted[];
 }
 
 /** The turns of a chat that are on the screen. */
@@ -38,14 +42,26 @@ export function useTurns(chat: Conversation) {
   const names = numbers.map((number) => chat.body.sheets[placeOfTurn(number).sheet]);
   const sheets = names.map(useFiles(chat, names, sheetSchema));
 
-  const turns = numbers.flatMap((number, index): ShownTurn[] => {
+  const stored = numbers.flatMap((number, index) => {
     const sheet = sheets[index];
     const [question, answer] = Array.isArray(sheet) ? sheet.slice(placeOfTurn(number).at) : [];
-    if (!question || !answer) return [];
-    const view = jobOf("chat", turnSection(number));
-    return [
-      { question, answer, view, section: sectionFor(t, turnSection(number), answer.answer ?? null, view) },
-    ];
+    return question && answer ? [{ id: turnSection(number), question, answer }] : [];
+  });
+  const quoteAt = useQuotes(stored.flatMap(({ answer }) => answer.grounding?.citations ?? []));
+
+  const turns = stored.map(({ id, question, answer }): ShownTurn => {
+    const view = jobOf("chat", id);
+    const section = sectionFor(t, id, answer.answer ?? null, view);
+    const turn = { question, answer, view, section, quotes: [] };
+    if (!chat.about || !answer.answer || section.phase === "growing") return turn;
+
+    const quotes = answer.grounding?.citations.map(quoteAt) ?? [];
+    const notes = section.notes.concat(
+      quotes.length === 0 ? t("study.unsourced") : [],
+      quotes.includes(null) ? t("study.sourceGone") : [],
+      answer.grounding?.partial ? t("study.partial") : [],
+    );
+    return { ...turn, section: { ...section, notes }, quotes: quotes.flatMap((quote) => quote ?? []) };
   });
 
   return {

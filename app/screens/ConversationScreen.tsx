@@ -3,13 +3,15 @@ import { AskingPage } from "@/components/chat/AskingPage";
 import { Turn } from "@/components/chat/Turn";
 import { Button } from "@/components/common/Button";
 import { Title } from "@/components/common/Frame";
-import { Banner, EmptyState } from "@/components/common/States";
+import { Banner, EmptyState, StatusLine } from "@/components/common/States";
 import { ConfirmDelete } from "@/components/items/DeleteItem";
 import { ItemMenu } from "@/components/items/ItemMenu";
 import { ItemScreen } from "@/components/items/ItemScreen";
+import { Suggestions } from "@/components/study/Suggestions";
 import { useReader } from "@/context/reading";
 import { useServices } from "@/context/services";
 import { LIMITS } from "@/contract/limits";
+import { useMaterial } from "@/hooks/useMaterial";
 import { useReaderState, useSections } from "@/hooks/useReading";
 import { useSheet } from "@/hooks/useSheet";
 import type { ScreenProps } from "@/hooks/useStack";
@@ -36,6 +38,8 @@ function Chat({ chat }: { chat: Conversation }) {
   const confirmDelete = useSheet();
   const { turns, damaged, showEarlier, showLater, showNewest } = useTurns(chat);
   useSections(turns.map(({ section }) => section));
+  const material = useMaterial(chat.about);
+  const orphaned = material.deleted ? t("study.aboutDeleted") : undefined;
   const saved = chat.messageCount > 0;
   const last = turns[turns.length - 1];
 
@@ -63,12 +67,23 @@ function Chat({ chat }: { chat: Conversation }) {
         field: words("chat.field"),
         memoId: saved ? chat.id : NEW_CHAT,
         maxLength: LIMITS.typedChars,
-        unavailable: last?.view.pending ? t("chat.waitFirst") : undefined,
+        unavailable: last?.view.pending ? t("chat.waitFirst") : orphaned,
         send,
       }}
     >
       <Title>{chat.title || t("chat.new.label")}</Title>
-      {!saved && <EmptyState icon="school-outline" text={t("chat.invitation")} />}
+      {material.title && (
+        <StatusLine
+          tone="textMuted"
+          icon="library-outline"
+          text={t("study.about", { title: material.title })}
+        />
+      )}
+      {orphaned && <StatusLine tone="warning" text={orphaned} />}
+      {!saved && chat.about && <Suggestions send={send} />}
+      {!saved && (
+        <EmptyState icon="school-outline" text={t(chat.about ? "study.invitation" : "chat.invitation")} />
+      )}
       {showEarlier && (
         <Button {...words("chat.earlier")} size="small" icon="arrow-up" onPress={showEarlier} />
       )}

@@ -1,7 +1,9 @@
 import { Button } from "@/components/common/Button";
+import { Heading } from "@/components/common/Heading";
 import { ButtonRow } from "@/components/common/Layout";
 import { JobStatus, RetryButton } from "@/components/items/JobStatus";
 import { SectionCard } from "@/components/reader/SectionCard";
+import { SourceQuote } from "@/components/study/SourceQuote";
 import { useReader } from "@/context/reading";
 import { useServices } from "@/context/services";
 import { useCopy } from "@/hooks/useCopy";
@@ -12,7 +14,7 @@ import { QuestionBubble } from "./QuestionBubble";
 
 /** A question and its answer. */
 export function Turn({ chat, turn, reveal }: { chat: ItemRef; turn: ShownTurn; reveal: boolean }) {
-  const { question, answer, section, view } = turn;
+  const { question, answer, section, view, quotes } = turn;
   const { job, pending } = view;
   const { t, words } = useWords();
   const { jobs } = useServices();
@@ -22,6 +24,10 @@ export function Turn({ chat, turn, reveal }: { chat: ItemRef; turn: ShownTurn; r
     <>
       <QuestionBubble text={question.text} reveal={reveal} />
       <SectionCard title={t("chat.robin")} section={section}>
+        {quotes.length > 0 && <Heading level={3}>{t("study.sources")}</Heading>}
+        {quotes.map((quote, index) => (
+          <SourceQuote key={index} quote={quote} />
+        ))}
         <JobStatus item={chat} view={view} />
         <ButtonRow>
           {job && pending && (

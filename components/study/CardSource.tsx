@@ -1,0 +1,12 @@
+import { StatusLine } from "@/components/common/States";
+import { useQuotes } from "@/hooks/useQuotes";
+import { useWords } from "@/hooks/useWords";
+import type { Citation } from "@/utils/records/grounding";
+import { SourceQuote } from "./SourceQuote";
+
+export function CardSource({ citation }: { citation: Citation }) {
+  const { t } = useWords();
+  const quote = useQuotes([citation])(citation);
+  if (quote === null) return <StatusLine tone="warning" text={t("study.sourceGone")} />;
+  return quote && <SourceQuote quote={quote} />;
+}

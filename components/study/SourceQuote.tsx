@@ -1,0 +1,47 @@
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/common/AppText";
+import { Button } from "@/components/common/Button";
+import { stylesFor } from "@/context/look";
+import { useOpenItem } from "@/hooks/useStack";
+import { useWords } from "@/hooks/useWords";
+import type { Quoted } from "@/services/study/quotes";
+import { sourceName } from "@/utils/study/sourceName";
+import { durationText } from "@/utils/wording";
+
+/** The material's own words, and the button that goes to them. */
+export function SourceQuote({ quote }: { quote: Quoted }) {
+  const styles = useStyles();
+  const { t } = useWords();
+  const open = useOpenItem();
+  const { source, place, text, language } = quote;
+  return (
+    <View style={styles.quote}>
+      <AppText reading language={language}>
+        {text}
+      </AppText>
+      <Button
+        // A screen reader takes "12:40" for a time of day.
+        label={sourceName(t, quote, durationText)}
+        text={sourceName(t, quote)}
+        hint={t(`study.openHint.${source.kind}`)}
+        size="small"
+        icon={source.kind === "recording" ? "play-outline" : "document-text-outline"}
+        onPress={() => open(source, { place, play: true })}
+        style={styles.button}
+      />
+    </View>
+  );
+}
+
+const useStyles = stylesFor(({ colors, space, narrow }) =>
+  StyleSheet.create({
+    quote: {
+      gap: space.sm,
+      marginBottom: space.xs,
+      paddingStart: narrow ? space.sm : space.md,
+      borderStartWidth: 2,
+      borderColor: colors.outline,
+    },
+    button: { alignSelf: "flex-start", maxWidth: "100%" },
+  }),
+);
