@@ -8,6 +8,7 @@ import { newAmong, questionPrint } from "@/utils/study/cards";
 import { quoteChecker } from "@/utils/study/citations";
 import { planQuiz, stretchText } from "@/utils/study/quizPlan";
 import { labelOf } from "@/utils/study/sourceName";
+import { TimeSlices } from "@/utils/timeSlices";
 import { newCard } from "./cardEdits";
 import { changeCards } from "./deck";
 import type { Material } from "./material";
@@ -30,6 +31,7 @@ export const quizJob = (core: Core, material: Material) =>
       const quiz = await call("quiz", { passages, language });
 
       const made: QuizCard[] = [];
+      const slices = new TimeSlices();
       for (const [id, stretch] of plan.entries()) {
         const cite = quoteChecker();
         for (const { question, answer, quote } of quiz.cards) {
@@ -38,8 +40,7 @@ export const quizJob = (core: Core, material: Material) =>
           const origin = { citation, asked: questionPrint(question) };
           made.push(newCard(core, { question, answer, language, origin }));
         }
-        // Checking a book takes seconds on a slow phone, so the screen gets a turn in between.
-        await new Promise((resolve) => setTimeout(resolve, 0));
+        if (slices.spent()) await slices.rest();
       }
       if (made.length === 0 && quiz.cards.length > 0) {
         throw new AppError({ error: "provider_failed", reason: "malformed_reply" });
