@@ -1,4 +1,6 @@
+import { LANGUAGE_NAMES } from "@/constants/languageNames";
 import { baseLanguage, LANGUAGES, type Language } from "@/contract/languages";
+import { fold } from "./fold";
 
 const RIGHT_TO_LEFT = new Set(["ar", "fa", "he", "ur", "ps", "sd", "ug", "yi"]);
 
@@ -17,3 +19,14 @@ export function appLanguageFor(tag: string): Language | undefined {
 /** The first of the phone's languages that the app has. */
 export const matchLanguage = (preferred: readonly string[]): Language =>
   preferred.map(appLanguageFor).find(Boolean) ?? "en";
+
+export const ownName = (language: Language) => LANGUAGE_NAMES[language][0];
+
+/** Whether each word of `query` is in the language's own name, its English one, or `localName`. */
+export function isCalled(language: Language, localName: string, query: string): boolean {
+  const names = fold([localName, ...LANGUAGE_NAMES[language]].join(" "));
+  // Dictation ends even one word with a full stop.
+  return fold(query)
+    .split(/[\s.,()。]+/)
+    .every((word) => names.includes(word));
+}
