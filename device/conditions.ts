@@ -18,7 +18,11 @@ export function watchConditions(relayUrl: string): StoreApi<Conditions> {
   // Left to itself, NetInfo polls a Google address. Only `isConnected` is used, so nothing need be polled.
   NetInfo.configure({ reachabilityUrl: `${relayUrl}/health`, reachabilityShouldRun: () => false });
   NetInfo.addEventListener(({ isConnected }) => conditions.setState({ online: isConnected !== false }));
-  AppState.addEventListener("change", (state) => conditions.setState({ foreground: state !== "background" }));
+  AppState.addEventListener("change", (state) => {
+    conditions.setState({ foreground: state !== "background" });
+    // iOS does not tell a suspended app that the network has changed.
+    if (state === "active") void NetInfo.refresh();
+  });
   Appearance.addChangeListener(({ colorScheme }) => conditions.setState({ dark: colorScheme === "dark" }));
   return conditions;
 }

@@ -28,9 +28,12 @@ export const system: System = {
   },
   hideSplash: () => Splash.hide(),
   async composeMail({ to, subject, body }) {
-    if (!(await Mail.isAvailableAsync())) return false;
-    // Android always says that mail is available, and then rejects if no app takes it.
-    return Mail.composeAsync({ recipients: [to], subject, body }).then(
+    // The composer on iOS needs an account in Apple's Mail. A link reaches whichever app the student uses instead.
+    const link = `mailto:${to}?subject=${encodeURIComponent(subject)}&body=${encodeURIComponent(body)}`;
+    const composing: Promise<unknown> = (await Mail.isAvailableAsync())
+      ? Mail.composeAsync({ recipients: [to], subject, body })
+      : Linking.openURL(link);
+    return composing.then(
       () => true,
       () => false,
     );
