@@ -1,6 +1,5 @@
 import "tsx/cjs";
-import type { ExpoConfig } from "expo/config";
-import config from "../app.config";
+import { describeApp } from "../app.config";
 
-/** The app's own configuration, with its assets found from this folder. */
-export default JSON.parse(JSON.stringify(config).replaceAll('"./assets/', '"../assets/')) as ExpoConfig;
+/** The app's own configuration. The dev entry brings its own addresses, so none is required. */
+export default describeApp("../assets");
