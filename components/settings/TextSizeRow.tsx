@@ -23,7 +23,7 @@ export function TextSizeRow() {
         {/* A sheet grows upwards, so the choices stay under the finger while the sample above them grows. */}
         <Card aria-hidden>
           <AppText reading centered variant="reading">
-            {t("chat.robin")}
+            {t("settings.textSample")}
           </AppText>
         </Card>
         <Choices

@@ -42,6 +42,6 @@ export function Lesson({ tutorial: { index, topic, title, main, more, voice } }:
   );
 }
 
-const useStyles = stylesFor(({ space }) =>
-  StyleSheet.create({ top: { alignItems: "center", gap: space.sm } }),
+const useStyles = stylesFor(({ space, low }) =>
+  StyleSheet.create({ top: { alignItems: low ? "stretch" : "center", gap: space.sm } }),
 );
