@@ -1,9 +1,19 @@
 import type { Core } from "@/services/core";
 import { contentsOf } from "@/services/library/contents";
 import type { Entry } from "@/services/library/entries";
+import { cardLines } from "@/services/study/cardLines";
 import type { ListedKind } from "@/utils/records/items";
 import { TimeSlices } from "@/utils/timeSlices";
-import { countLines, foldedLine, holdsAll, itemTextOf, linesOf, type ItemText, type Line } from "./itemText";
+import {
+  countLines,
+  foldedLine,
+  holdsAll,
+  itemTextOf,
+  linesHolding,
+  linesOf,
+  type ItemText,
+  type Line,
+} from "./itemText";
 
 /** While a search goes on, what it has found is handed over this often at most. */
 const REPORT_MS = 250;
@@ -72,18 +82,22 @@ export class Search {
   }
 
   /** An item's sentences that hold every term, in reading order. */
-  async hitsIn(entry: Entry<ListedKind>, terms: readonly string[]): Promise<Hit[]> {
+  async hitsIn(entry: Entry<ListedKind>, [first, ...others]: readonly string[]): Promise<Hit[]> {
     const text = await this.textOf(entry);
-    if (!text) return [];
-    return text.lines
-      .filter((_, index) => holdsAll(foldedLine(text, index), terms))
+    if (!text || !first) return [];
+    return linesHolding(text, first)
+      .filter((index) => holdsAll(foldedLine(text, index), others))
+      .flatMap((index) => text.lines[index] ?? [])
       .map((line) => ({ entry, title: text.title, line }));
   }
 
   private async read(entry: Entry): Promise<ItemText | null> {
     const text = await this.core.library
       .view(entry, async (item, folder) =>
-        itemTextOf(item.title, (await contentsOf(item, folder)).flatMap(linesOf)),
+        itemTextOf(item.title, [
+          ...(await contentsOf(item, folder)).flatMap(linesOf),
+          ...(await cardLines(item, folder)),
+        ]),
       )
       .catch(() => null);
     if (text) this.folded.set(entry, text.folded);
