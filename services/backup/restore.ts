@@ -52,12 +52,14 @@ async function arrivalOf(
   const old = entry && (await library.load(entry).catch(() => undefined));
   const item = mergeCopies(backedUp, old);
   const moves: Arrival["moves"] = [];
+  const inUse = new Set(old && filesOf(old));
   for (const name of new Set(filesOf(item))) {
     const to = pathOf(item, name);
-    // A file never changes under its name, so one that is there is the same one.
-    if (archive.files.has(to) && (await device.files.size(to)) === null) {
-      moves.push({ from: `${WORK_FOLDER}/${item.id}-${name}`, to });
-    }
+    const offered = archive.files.get(to);
+    const size = await device.files.size(to);
+    // A file in use never changes under its name. Any other may be half written, as by a killed rewrap of audio.
+    const lacking = size === null || (!inUse.has(name) && size !== offered?.size);
+    if (offered && lacking) moves.push({ from: `${WORK_FOLDER}/${item.id}-${name}`, to });
   }
   if (item === old && moves.length === 0) return null;
   return { item, entry, old, moves, memo: entry ? undefined : await archive.memo(item) };

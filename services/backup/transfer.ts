@@ -27,8 +27,8 @@ export class Transfer {
   private percent = 0;
 
   constructor(
-    private readonly signal: AbortSignal,
-    private readonly onProgress: (percent: number) => void,
+    private readonly signal?: AbortSignal,
+    private readonly onProgress?: (percent: number) => void,
   ) {}
 
   /** All the work that is left, in bytes. */
@@ -41,9 +41,10 @@ export class Transfer {
   async advance(bytes = 0): Promise<void> {
     this.done += bytes;
     const percent = Math.min(100, Math.floor((100 * this.done) / this.total));
-    if (percent > this.percent) this.onProgress((this.percent = percent));
+    if (percent > this.percent) this.onProgress?.(percent);
+    this.percent = percent;
     if (this.slices.spent()) await this.slices.rest();
-    if (this.signal.aborted) throw new AppError("stopped");
+    if (this.signal?.aborted) throw new AppError("stopped");
   }
 }
 
