@@ -43,6 +43,8 @@ test.each([
   ["Then f'(x) is zero here.", "Then f(x) is zero here."],
   ["Este año fue largo.", "Este ano fue largo."],
   ["Mi padre lo hablo\u0301 ayer.", "Mi padre lo hablo"],
+  ["It is non-toxic to human cells.", "toxic to human cells"],
+  ["A red cell can’t divide.", "A red cell can"],
   ["It is impossible to do so.", "possible to do so"],
   ["The cell makes ATP.", "makes ATP"],
   ["所以线粒体产生能量。", "线粒体"],

@@ -11,6 +11,9 @@ const APOSTROPHE = /^[\p{Ll}\p{Lu}\p{M}]['’][\p{Ll}\p{Lu}(]$/u;
 /** What a writer puts round a part of a sentence. */
 const LOOSE_ENDS = /^\.{2,}|[.,;。、]+$/g;
 
+/** "Toxic" is no part of "non-toxic" to quote, nor "can" of "can't". */
+const JOINED_BEFORE = /[\p{L}\p{M}][-‐‑]$/u;
+const JOINED_AFTER = /^[-‐‑'’][\p{Ll}\p{Lu}]/u;
 const NUMBER_STARTS = /^\.?\p{N}/u;
 const NUMBER_ENDS = /\p{N}$/u;
 const BELONGS_BEFORE_NUMBER = /(?:[\p{Pd}/^]|[−+±<>≤≥\p{N}][^\S\n]?)$/u;
@@ -61,12 +64,16 @@ const insideWord = (text: string, at: number) => spacedWords(text.substring(at -
 
 /** Whether a stretch starts or ends in the middle of a word, or parts a number from its sign or its other digits. */
 function cutsThrough(text: string, from: number, to: number): boolean {
+  const before = text.substring(from - 2, from);
   const stretch = text.slice(from, to);
+  const after = text.slice(to, to + 4);
   return (
     insideWord(text, from) ||
     insideWord(text, to) ||
-    (NUMBER_STARTS.test(stretch) && BELONGS_BEFORE_NUMBER.test(text.substring(from - 2, from))) ||
-    (NUMBER_ENDS.test(stretch) && BELONGS_AFTER_NUMBER.test(text.slice(to, to + 4)))
+    JOINED_BEFORE.test(before) ||
+    JOINED_AFTER.test(after) ||
+    (NUMBER_STARTS.test(stretch) && BELONGS_BEFORE_NUMBER.test(before)) ||
+    (NUMBER_ENDS.test(stretch) && BELONGS_AFTER_NUMBER.test(after))
   );
 }
 
