@@ -1,9 +1,8 @@
 import { Button } from "@/components/common/Button";
-import { Heading } from "@/components/common/Heading";
 import { ButtonRow } from "@/components/common/Layout";
 import { JobStatus, RetryButton } from "@/components/items/JobStatus";
 import { SectionCard } from "@/components/reader/SectionCard";
-import { SourceQuote } from "@/components/study/SourceQuote";
+import { Sources } from "@/components/study/Sources";
 import { useReader } from "@/context/reading";
 import { useServices } from "@/context/services";
 import { useCopy } from "@/hooks/useCopy";
@@ -24,10 +23,7 @@ export function Turn({ chat, turn, reveal }: { chat: ItemRef; turn: ShownTurn; r
     <>
       <QuestionBubble text={question.text} reveal={reveal} />
       <SectionCard title={t("chat.robin")} section={section}>
-        {quotes.length > 0 && <Heading level={3}>{t("study.sources")}</Heading>}
-        {quotes.map((quote, index) => (
-          <SourceQuote key={index} quote={quote} />
-        ))}
+        <Sources quotes={quotes} />
         <JobStatus item={chat} view={view} />
         <ButtonRow>
           {job && pending && (

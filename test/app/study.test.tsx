@@ -117,6 +117,8 @@ test("with auto-read off, the screen reader reads each side, and its focus stays
   });
   screenReader.announced.length = 0;
   await press("Review");
+  expect(screenReader.announced).toEqual([]);
+  await wait(1000);
   const button = control("Show answer");
   await press("Show answer");
   expect(control("Got it") === button).toBe(true);
