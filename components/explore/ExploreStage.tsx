@@ -35,7 +35,7 @@ export function ExploreStage({ position, tallest, notice, controls, tools, child
         {low && tools}
       </ScrollView>
       {!low && status}
-      {controls}
+      <View style={[styles.stack, styles.controls]}>{controls}</View>
       {!low && tools}
     </View>
   );
@@ -52,4 +52,9 @@ function useRoom(tallest: number): number {
   return Math.max(4 * size.button, Math.min(height - taken, tallest * Math.max(fontScale * readingScale, 1)));
 }
 
-const useStyles = stylesFor(({ space }) => StyleSheet.create({ stack: { gap: space.sm } }));
+const useStyles = stylesFor(({ colors, space }) =>
+  StyleSheet.create({
+    stack: { gap: space.sm },
+    controls: { paddingTop: space.sm, borderTopWidth: 1, borderColor: colors.divider },
+  }),
+);

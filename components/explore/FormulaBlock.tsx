@@ -27,8 +27,10 @@ export function FormulaBlock({
   const drawing = drawingOf(formula);
   const width = drawing ? drawing.width * em + HIGHLIGHT_INSET : 0;
   const place = { section, block: index, sentence: 0 };
-  // Even without parts, it has braille to read and LaTeX to copy.
-  const explore = formula.parts && { label: t("explore.formula.open.label"), run: sheet.open };
+  const explore = Boolean(formula.parts?.length) && {
+    label: t("explore.formula.open.label"),
+    run: sheet.open,
+  };
   return (
     <Spread style={styles.block}>
       <Sideways width={width} leftToRight={width > 0} style={[styles.room, { flexBasis: width || "100%" }]}>
@@ -51,9 +53,9 @@ export function FormulaBlock({
 
 const useStyles = stylesFor(({ space }) =>
   StyleSheet.create({
-    block: { rowGap: 0 },
+    block: { rowGap: 0, marginBottom: space.sm },
     room: { flexGrow: 1, flexShrink: 1 },
     // The margin leaves room for the focus ring, which the scroller would clip.
-    formula: { justifyContent: "center", marginVertical: space.sm },
+    formula: { justifyContent: "center", marginVertical: space.xs },
   }),
 );

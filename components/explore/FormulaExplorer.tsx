@@ -23,6 +23,9 @@ export interface Formulas {
   language: string;
 }
 
+/** A taller picture would push the current part out of sight. */
+const TALL_EMS = 5;
+
 const speechAt = ({ name, words, language }: Spot) => named(name, [{ text: words, language }]);
 
 const cardOf = (spot: Spot) => ({
@@ -69,7 +72,9 @@ export function FormulaExplorer({ formulas, language }: Formulas) {
 
   // The student has come from hearing the whole formula, so their first swipe goes to its first part.
   const justHeard = formulas.length === 1 && path.length === 1 && parts.length > 0;
-  const picture = drawingOf(spot.formula) && (
+  const drawing = drawingOf(spot.formula);
+  const pictureFirst = !low && (drawing?.height ?? 0) <= TALL_EMS;
+  const picture = drawing && (
     <Sideways passive leftToRight>
       <View aria-hidden>
         <FormulaPicture formula={spot.formula} language={language} />
@@ -89,7 +94,7 @@ export function FormulaExplorer({ formulas, language }: Formulas) {
       }
       tools={<Button {...words("explore.formula.copy")} size="small" icon="copy-outline" onPress={copy} />}
     >
-      {!low && picture}
+      {pictureFirst && picture}
       {!justHeard && (
         <SpotCard
           {...cardOf(spot)}
@@ -99,7 +104,7 @@ export function FormulaExplorer({ formulas, language }: Formulas) {
           onPress={() => guide.say(speechAt(spot))}
         />
       )}
-      {low && picture}
+      {!pictureFirst && picture}
       {parts.map((part, index) => (
         <SpotCard
           key={index}

@@ -35,7 +35,7 @@ export function useEm(): number {
 
 /** A formula for the eye: its picture in the text's colour and size, or else its words. */
 export function FormulaPicture({ formula, language }: { formula: Formula; language: string }) {
-  const { colors } = useLook();
+  const { colors, space } = useLook();
   const em = useEm() * MATH_SCALE;
   const drawing = drawingOf(formula);
   if (!drawing) {
@@ -46,7 +46,11 @@ export function FormulaPicture({ formula, language }: { formula: Formula; langua
     );
   }
   return (
-    <View testID="formula-picture" {...webProps({ role: "img", "aria-label": formula.words })}>
+    <View
+      testID="formula-picture"
+      style={{ paddingVertical: space.xs }}
+      {...webProps({ role: "img", "aria-label": formula.words })}
+    >
       <SvgAst
         ast={drawing.shapes}
         override={{ width: drawing.width * em, height: drawing.height * em, color: colors.text }}

@@ -32,15 +32,9 @@ export function MovePad({ kind, onMove }: { kind: "formula" | "table"; onMove(mo
   );
 }
 
-const useStyles = stylesFor(({ colors, space }) =>
+const useStyles = stylesFor(({ space }) =>
   StyleSheet.create({
-    pad: {
-      flexDirection: "row",
-      gap: space.xs,
-      paddingTop: space.sm,
-      borderTopWidth: 1,
-      borderColor: colors.divider,
-    },
+    pad: { flexDirection: "row", gap: space.xs },
     move: { flex: 1, alignItems: "center", gap: space.xs },
     caption: { maxWidth: "100%" },
   }),

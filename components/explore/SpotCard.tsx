@@ -10,13 +10,18 @@ interface SpotCardProps extends PressProps {
   language: string;
   /** Where the student is, and not somewhere that they can go. */
   current?: boolean;
+  /** For a name that matters less than the text, and at large sizes would push it out of sight. */
+  nameLast?: boolean;
 }
 
-/** A part of a formula or of a table, under its name. */
-export function SpotCard({ name, text, current, ...control }: SpotCardProps) {
+/** A part of a formula or of a table, with its name. */
+export function SpotCard({ name, text, current, nameLast, ...control }: SpotCardProps) {
   const styles = useStyles();
   return (
-    <Control {...control} style={[styles.card, current ? styles.current : styles.inner]}>
+    <Control
+      {...control}
+      style={[styles.card, current ? styles.current : styles.inner, nameLast && styles.reversed]}
+    >
       <AppText bold variant="caption" color={current ? "text" : "primaryText"}>
         {name}
       </AppText>
@@ -27,9 +32,10 @@ export function SpotCard({ name, text, current, ...control }: SpotCardProps) {
   );
 }
 
-const useStyles = stylesFor(({ colors, space, corner, narrow }) =>
+const useStyles = stylesFor(({ colors, space, corner }) =>
   StyleSheet.create({
     card: { paddingHorizontal: space.md - space.xs, paddingVertical: space.xs },
+    reversed: { flexDirection: "column-reverse" },
     current: {
       paddingVertical: space.sm,
       borderStartWidth: 4,
@@ -39,7 +45,6 @@ const useStyles = stylesFor(({ colors, space, corner, narrow }) =>
       backgroundColor: colors.highlight,
     },
     inner: {
-      marginStart: narrow ? 0 : space.md,
       borderWidth: 1,
       borderColor: colors.outline,
       borderRadius: corner.control,

@@ -60,7 +60,12 @@ export function TableCells({ table, row, language, widths }: TableCellsProps) {
 const useStyles = stylesFor(({ colors, space }) =>
   StyleSheet.create({
     line: { flexGrow: 1, flexDirection: "row" },
-    stack: { gap: space.sm, padding: space.sm },
+    stack: {
+      gap: space.sm,
+      paddingVertical: space.sm,
+      paddingStart: space.md - space.xs,
+      paddingEnd: space.xs,
+    },
     cell: { flexGrow: 1, justifyContent: "center", padding: space.sm },
     ruled: { borderStartWidth: 1, borderColor: colors.divider },
   }),

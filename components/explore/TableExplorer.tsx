@@ -57,10 +57,11 @@ export function TableExplorer({ table, language, row }: { table: Table; language
     >
       <SpotCard
         current
+        nameLast
         name={position}
         text={text}
         language={language}
-        label={`${position}. ${text}`}
+        label={`${text}. ${position}`}
         hint={t("explore.againHint")}
         onPress={() => guide.say(speech)}
       />

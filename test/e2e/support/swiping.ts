@@ -5,8 +5,7 @@
 export async function installSwiping(source) {
   const { Virtual } = await import(URL.createObjectURL(new Blob([source], { type: "text/javascript" })));
   const ROLES = ["button", "heading", "img", "link", "progressbar", "slider", "timer"];
-  // Every control of the app has a description, which is empty for a paragraph.
-  const ONE_STOP = `[aria-description], input, textarea, img, ${ROLES.map((role) => `[role=${role}]`)}`;
+  const ONE_STOP = `input, textarea, img, ${ROLES.map((role) => `[role=${role}]`)}`;
   const FOCUS_SETTLES_MS = 500;
 
   const landings = [];
@@ -15,7 +14,9 @@ export async function installSwiping(source) {
   function stopOf(node) {
     const element = node instanceof Element ? node : node.parentElement;
     if (element.closest("[role=log]")) return null;
-    return element.closest(ONE_STOP) ?? (node === element ? null : element.closest(":not(span)"));
+    // Every control of the app has a description, which is empty for a paragraph.
+    const holder = element.closest("[aria-description]") ?? element.closest(ONE_STOP);
+    return holder ?? (node === element ? null : element.closest(":not(span)"));
   }
 
   async function within(container, work) {
