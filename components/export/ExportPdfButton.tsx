@@ -1,5 +1,7 @@
+import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/common/Button";
 import { ProgressBar } from "@/components/common/States";
+import { stylesFor } from "@/context/look";
 import type { SummaryStyle } from "@/contract/requests";
 import { useWords } from "@/hooks/useWords";
 import { summarySection, TRANSCRIPT_SECTION } from "@/services/library/contents";
@@ -12,12 +14,13 @@ interface ExportPdfButtonProps {
 }
 
 export function ExportPdfButton({ recording, part }: ExportPdfButtonProps) {
+  const styles = useStyles();
   const { t, words } = useWords();
   const { progress, start } = useExport(recording);
   const whole = part === "transcript";
   const exists = whole ? recording.transcript : recording.body.summaries.some(({ style }) => style === part);
   return (
-    <>
+    <View style={styles.stack}>
       <Button
         {...words(whole ? "export.transcriptPdf" : "export.summaryPdf")}
         icon="share-outline"
@@ -25,6 +28,8 @@ export function ExportPdfButton({ recording, part }: ExportPdfButtonProps) {
         onPress={() => start({ format: "pdf", section: whole ? TRANSCRIPT_SECTION : summarySection(part) })}
       />
       {progress && <ProgressBar {...progress} />}
-    </>
+    </View>
   );
 }
+
+const useStyles = stylesFor(({ space }) => StyleSheet.create({ stack: { gap: space.sm } }));

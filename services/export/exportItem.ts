@@ -35,7 +35,7 @@ const FILES = {
 };
 
 export function whyNoAudio(t: TFunction, recording: Recording): string | undefined {
-  if (recording.body.audioRemoved) return t("export.noAudio");
+  if (recording.body.audioRemoved) return t("player.removed");
   return recording.status === "recording" ? t("export.stillRecording") : undefined;
 }
 

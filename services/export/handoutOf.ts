@@ -5,6 +5,7 @@ import { sectionFor } from "@/services/reader/sectionFor";
 import { mainLanguage, nestHeadings, paragraph, sectionHeading } from "@/utils/export/handout";
 import type { Handout, HandoutBlock } from "@/utils/export/handout";
 import { gapText } from "@/utils/gapText";
+import { interruptionText } from "@/utils/interruptionText";
 import type { Item, ListedKind } from "@/utils/records/items";
 import type { SavedText } from "@/utils/records/shared";
 import { trimTitle } from "@/utils/titles";
@@ -29,7 +30,7 @@ function bodyOf({ t, language }: Wording, text: SavedText): HandoutBlock[] {
   const blocks = text.blocks.flatMap((stored, index) => {
     const block = { ...stored, language: stored.language ?? text.language };
     if ("table" in block && block.table?.estimated)
-      return [block, paragraph(t("export.estimated"), language)];
+      return [block, paragraph(t("explore.table.estimated"), language)];
     const start = text.times?.[index]?.[0];
     if (start === undefined) return [block];
     return [
@@ -41,7 +42,7 @@ function bodyOf({ t, language }: Wording, text: SavedText): HandoutBlock[] {
 }
 
 function absenceText(t: TFunction, { role, text }: Content): string {
-  if (role === "transcript") return t(text ? "export.noSpeech" : "export.noTranscript");
+  if (role === "transcript") return t(text ? "transcript.noSpeech" : "export.noTranscript");
   if (role === "page") return t(text ? "warnings.blank" : "capture.notRead");
   return t(role === "summary" ? "export.noSummary" : "export.noAnswer");
 }
@@ -83,6 +84,20 @@ function headOf(wording: Wording, content: Content, pageCount: number): HandoutB
   }
 }
 
+/** What a recording missed stands at the top, since its summaries lack that too. */
+function lectureFacts(
+  t: TFunction,
+  { durationSec, body }: Item<"recording">,
+  contents: readonly Content[],
+): string[] {
+  const gaps = contents.find(({ role }) => role === "transcript")?.text?.gaps ?? [];
+  return [
+    t("export.duration", { duration: durationText(t, durationSec) }),
+    ...(body.interruptions ?? []).map((interruption) => interruptionText(t, interruption)),
+    ...gaps.map((gap) => gapText(t, gap)),
+  ];
+}
+
 /** What is exported of an item: all its contents, or `only` the section with this id. */
 export function handoutOf(
   wording: Wording,
@@ -108,11 +123,7 @@ export function handoutOf(
     });
   const lines = [
     t("export.date", { date: fullDateText(language, item.createdAt) }),
-    ...(item.kind === "recording"
-      ? [t("export.duration", { duration: durationText(t, item.durationSec) })]
-      : []),
-    // A summary lacks whatever its transcript lacks.
-    ...(contents.find(({ role }) => role === "transcript")?.text?.gaps ?? []).map((gap) => gapText(t, gap)),
+    ...(item.kind === "recording" ? lectureFacts(t, item, contents) : []),
   ];
   return { title, language: mainLanguage(blocks) ?? language, facts: { lines, language }, blocks };
 }

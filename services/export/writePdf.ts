@@ -2,6 +2,7 @@ import type { Device } from "@/services/device/device";
 import type { Handout } from "@/utils/export/handout";
 import { printoutOf } from "@/utils/export/pdf/printout";
 import { AppError, failAs } from "@/utils/failure";
+import { TimeSlices } from "@/utils/timeSlices";
 
 export interface Watcher {
   signal?: AbortSignal;
@@ -17,10 +18,11 @@ export async function writePdf(
 ): Promise<boolean> {
   const printout = printoutOf(handout);
   await files.bringIn(await documents.print(printout.html), path).catch(failAs("save_failed"));
+  const slices = new TimeSlices();
   const afterPage = async (done: number, total: number) => {
     if (signal?.aborted) throw new AppError("stopped");
     onPage?.(done, total);
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    if (slices.spent()) await slices.rest();
   };
   const tagged = await import("@/utils/export/pdf/tagPdf")
     .then(async ({ tagPdf }) => tagPdf(await files.read(path), printout, afterPage))

@@ -103,7 +103,7 @@ test("the More menu exports a lecture's summaries and transcript together", asyn
   const device = await show("short", (item) => void (item.body.audioRemoved = true));
   await openExport();
   expectLabelledControls();
-  expect(control(/^Audio, The audio is no longer/)).toBeDisabled();
+  expect(control(/^Audio, The audio was removed/)).toBeDisabled();
   await press("Plain text");
   expect(screen.queryByText("Plain text")).toBeNull();
   expect(lastShared(device).name).toBe("Lab 1_2.txt");

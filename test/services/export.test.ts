@@ -73,6 +73,7 @@ test.each(["Why? ".repeat(99), "Fix:\n  print(1)"])(
 );
 
 test("a transcript's PDF has its facts, times and gaps, in the lecture's language", async () => {
+  await app.library.update(lecture, ({ body }) => void (body.interruptions = [{ at: 65, seconds: 120 }]));
   const file = await exportItem(app, lecture, { format: "pdf", section: "transcript" });
   expect(file).toEqual({
     path: expect.stringMatching(/^cache\/.*\/Lab 1_2-transcript\.pdf$/),
@@ -85,6 +86,7 @@ test("a transcript's PDF has its facts, times and gaps, in the lecture's languag
   expect(pdf.texts("P")).toEqual([
     expect.stringMatching(/^Date: \w+ \d+, \d{4}/),
     "Duration: 20 minutes",
+    "Interrupted at 1:05. Time missed: 2 minutes.",
     "12:00 to 17:00 not transcribed",
     "[0:00] Buenos días a todos. Hoy hablamos de las células.",
     "12:00 to 17:00 not transcribed",
