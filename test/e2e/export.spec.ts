@@ -1,5 +1,8 @@
 import { readFile } from "node:fs/promises";
+import { block, handout } from "@/test/support/handouts";
 import { readTags } from "@/test/support/pdfTags";
+import { printoutOf } from "@/utils/export/pdf/printout";
+import { tagPdf } from "@/utils/export/pdf/tagPdf";
 import { expect, test } from "./support/student";
 
 const QUESTION = "Explain photosynthesis <b>1/2</b> 光合";
@@ -37,4 +40,18 @@ test("a chat exports as a PDF, a web page and plain text, offline", async ({ stu
   const html = String(await exported("Web page", "html"));
   expect(html).toContain("<h2>Explain photosynthesis &lt;b&gt;1/2&lt;/b&gt; 光合</h2>");
   expect(html).toContain(answer);
+});
+
+test("the browser's printer breaks right-to-left text into pages", async ({ student, page }) => {
+  await student.open();
+  const lines = Array.from({ length: 50 }, (_, line) =>
+    block("paragraph", `السطر ${line}`, { language: "ar" }),
+  );
+  const printout = printoutOf(handout(lines, { language: "ar" }));
+  const plain = await page.evaluate(
+    async (html) => (await fetch(await window.deskRobin.device.documents.print(html))).bytes(),
+    printout.html,
+  );
+  const pdf = await readTags(await tagPdf(plain, printout));
+  expect(pdf.all("P").at(-1)).toMatchObject({ text: "السطر 49", pages: [3] });
 });

@@ -57,6 +57,10 @@ export async function layOut(html: string, paint: (mark: Mark) => void): Promise
   try {
     const body = frame.contentDocument?.body;
     if (!body) throw new Error("The page to print did not load");
+    // Columns follow the page's direction, and these must run to the right whatever the text does.
+    const root = body.ownerDocument.documentElement;
+    for (const child of body.children) child.setAttribute("dir", root.dir);
+    root.dir = "ltr";
     body.style.cssText = `width: ${WIDTH}px; height: ${HEIGHT}px; columns: ${WIDTH}px; column-gap: ${MARGINS}px; column-fill: auto`;
     for (const mark of marksIn(body)) paint(mark);
   } finally {

@@ -21,7 +21,7 @@ const style = `
 @page { margin: ${PAPER_MARGIN}pt; }
 html { -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; }
 body { margin: 0; font-size: 15pt; overflow-wrap: anywhere; font-variant-ligatures: no-common-ligatures; }
-table { width: 100%; }
+table { width: calc(100% - 2px); }
 th, td { max-width: 4.4em; overflow-wrap: break-word; }
 tr, .equation { break-inside: avoid; }
 img { max-width: 100%; margin: 0.15em 0; vertical-align: middle; }
