@@ -80,7 +80,7 @@ test("Contact Support fills in the version, or gives the address", async ({ page
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(mail.to);
 });
 
-test("Delete All Data returns to the first run, with no file or record left", async ({ page, student }) => {
+test("Delete All Data leaves no file or record, even during a recording", async ({ page, student }) => {
   const stored = () =>
     page.evaluate(async () => {
       const { files, keyValue } = window.deskRobin.device;
@@ -89,6 +89,9 @@ test("Delete All Data returns to the first run, with no file or record left", as
   await student.open();
   await chat(student);
   await student.press("Back");
+  await student.tab("Audio");
+  await student.press("Record");
+  await expect(student.button("Pause")).toBeVisible();
   expect((await stored()).length).toBeGreaterThan(2);
 
   await student.tab("Settings");

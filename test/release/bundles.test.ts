@@ -18,8 +18,12 @@ const ONLY_NAMED = [
   "react.dev",
   "react.i18next.com",
   "reactnavigation.org",
-  // Names of formats.
+  // Names of schemas and XML namespaces.
   "json-schema.org",
+  "ns.adobe.com",
+  "purl.org",
+  "www.aiim.org",
+  "www.w3.org",
   // Bases against which a relative address is parsed.
   "e",
   "localhost",
