@@ -11,7 +11,7 @@ import { useRecorderPhase } from "@/hooks/useRecorder";
 import { useOpenItem } from "@/hooks/useStack";
 import { useWords } from "@/hooks/useWords";
 import { importRecording } from "@/services/lectures/importRecording";
-import { dateText, durationText } from "@/utils/wording";
+import { dateText, durationText, fullDateText } from "@/utils/wording";
 
 export function AudioScreen() {
   const services = useServices();
@@ -47,7 +47,9 @@ export function AudioScreen() {
           icon: "mic-outline",
           label: recording.title,
           details: [
-            dateText(t, language, recording.createdAt),
+            // Until it is renamed, its title is its date.
+            recording.title !== fullDateText(language, recording.createdAt) &&
+              dateText(t, language, recording.createdAt),
             recording.durationSec > 0 && durationText(t, recording.durationSec),
           ],
           status: statusOf(recording),

@@ -1,4 +1,3 @@
-import { ButtonRow } from "@/components/common/Layout";
 import { Page } from "@/components/common/Page";
 import { Banner } from "@/components/common/States";
 import { ExportPdfButton } from "@/components/export/ExportPdfButton";
@@ -44,10 +43,8 @@ function RecordingDetail({ recording, params }: { recording: Recording; params: 
       )}
       <AudioPanel recording={recording} player={player} />
       <SummaryPanel recording={recording} {...texts} />
-      <ButtonRow>
-        <ExportPdfButton recording={recording} part="transcript" />
-        <DeleteButton item={recording} />
-      </ButtonRow>
+      <ExportPdfButton recording={recording} part="transcript" />
+      <DeleteButton item={recording} />
       {recording.transcript && (
         <TranscriptCard
           transcript={transcript}

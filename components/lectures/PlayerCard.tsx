@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { AppText } from "@/components/common/AppText";
+import { Button } from "@/components/common/Button";
 import { Chip } from "@/components/common/Chips";
 import { Card, Spread } from "@/components/common/Layout";
 import { MenuSheet } from "@/components/common/MoreMenu";
@@ -105,7 +106,7 @@ function Bookmarks({ player, recording }: PlayerProps) {
   const sheet = useSheet();
   return (
     <>
-      <Chip {...words("player.bookmarks")} icon="bookmark-outline" onPress={sheet.open} />
+      <Button {...words("player.bookmarks")} size="small" icon="bookmark-outline" onPress={sheet.open} />
       <MenuSheet
         sheet={sheet}
         title={t("player.bookmarks.label")}

@@ -1,7 +1,6 @@
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { Button } from "@/components/common/Button";
-import { Spread } from "@/components/common/Layout";
 import { StatusLine } from "@/components/common/States";
 import { BlockView } from "@/components/reader/BlockView";
 import type { BlockProps } from "@/components/reader/Paragraph";
@@ -70,33 +69,33 @@ const TimedParagraph = memo(function TimedParagraph(props: BlockProps & Timing &
   return (
     <>
       {gaps.filter((gap) => gap.start < start).map(gapMark)}
-      <Spread>
-        {player ? (
-          <Button
-            {...playFrom}
-            text={time}
-            variant="text"
-            size="small"
-            icon="play-circle-outline"
-            style={styles.time}
-            onPress={() => player.play(start)}
-          />
-        ) : (
-          <StatusLine tone="textMuted" icon="time-outline" text={time} />
-        )}
-        {bookmarks.filter(inSpan).map((at) => (
-          <StatusLine
-            key={at}
-            tone="textMuted"
-            icon="bookmark"
-            text={t("recorder.bookmarkAt", { time: clockText(t, at) })}
-          />
-        ))}
-      </Spread>
+      {player ? (
+        <Button
+          {...playFrom}
+          text={time}
+          variant="text"
+          size="small"
+          icon="play-circle-outline"
+          style={styles.time}
+          onPress={() => player.play(start)}
+        />
+      ) : (
+        <StatusLine tone="textMuted" icon="time-outline" text={time} />
+      )}
+      {bookmarks.filter(inSpan).map((at) => (
+        <StatusLine
+          key={at}
+          tone="textMuted"
+          icon="bookmark"
+          text={t("recorder.bookmarkAt", { time: clockText(t, at) })}
+        />
+      ))}
       <BlockView {...block} actions={player && [{ label: playFrom.label, run: () => player.play(start) }]} />
       {gaps.filter((gap) => gap.start >= start).map(gapMark)}
     </>
   );
 });
 
-const useStyles = stylesFor(({ space }) => StyleSheet.create({ time: { marginStart: -space.sm } }));
+const useStyles = stylesFor(({ space }) =>
+  StyleSheet.create({ time: { alignSelf: "flex-start", marginStart: -space.sm } }),
+);

@@ -4,7 +4,6 @@ import type { Core } from "@/services/core";
 import type { Sound, SoundStatus } from "@/services/device/audio";
 import { pathOf } from "@/services/library/folder";
 import type { Performer } from "@/services/narration/narrator";
-import { findJob, isPending } from "@/utils/records/jobs";
 import { seekableCopy } from "./seekable";
 
 export interface PlayerState {
@@ -107,8 +106,7 @@ export class Player {
     const recording = await library.load({ kind: "recording", id: this.id });
     if (!recording.audioPath.endsWith(".aac")) return recording;
     const rewrapped = library.update(recording, async (draft) => {
-      if (!isPending(findJob(draft, "transcribe")))
-        Object.assign(draft, await seekableCopy(this.core, draft));
+      if (draft.status !== "transcribing") Object.assign(draft, await seekableCopy(this.core, draft));
     });
     return rewrapped.catch(() => recording);
   }

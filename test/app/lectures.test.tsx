@@ -1,6 +1,9 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { AudioScreen } from "@/app/screens/AudioScreen";
+import { removeAudio } from "@/services/lectures/removeAudio";
 import { heading, paragraph } from "@/test/fakes/relay";
-import { transcribed } from "@/test/support/lectures";
+import { settled } from "@/test/support/launch";
+import { launchRecording, transcribed } from "@/test/support/lectures";
 import {
   chooseAction,
   control,
@@ -157,4 +160,28 @@ test("where no speech was found, the student can name the language and try again
   expectLabelledControls();
   await press("Tamil");
   expect(relay.last.request).toEqual({ language: "ta" });
+});
+
+test.each([
+  ["cues the audio", { play: false, removed: false }, [], []],
+  ["plays the audio", { play: true, removed: false }, [{ playing: true, positionSec: 4 }], []],
+  ["is read aloud once the audio is gone", { play: true, removed: true }, [], ["Mitochondria supply it."]],
+])("a link to a sentence %s", async (_, { play, removed }, played, spoken) => {
+  const earlier = await launchRecording();
+  await earlier.hear(120);
+  const { id } = await earlier.recorder.stop();
+  await settled();
+  earlier.relay.last.done(transcribed());
+  await settled();
+  if (removed) await removeAudio(earlier, id);
+
+  const { sounds, speaker } = await onAudioTab({ storage: earlier.storage });
+  const { navigation } = screen.UNSAFE_getByType(AudioScreen).props;
+  const place = { section: "transcript", block: 0, sentence: 1 };
+  await step(() => navigation.navigate("Recording", { id, place, play }));
+  expect(sounds).toMatchObject(played);
+  expect(speaker.texts()).toEqual(spoken);
+  const shown = removed ? "The audio was removed. The text is kept." : "0:04";
+  expect(screen.getByText(shown, { includeHiddenElements: true })).toBeTruthy();
+  expectLabelledControls();
 });

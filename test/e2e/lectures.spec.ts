@@ -16,7 +16,7 @@ test("acceptance check 4: a recording, with a pause and a bookmark, is transcrib
   page,
 }) => {
   await student.expectAccessible();
-  await student.fault("delay", { ms: 1000 });
+  await student.fault("delay", { delayMs: 1000 });
   await student.press("Record");
   await student.tab("Chat");
   await student.tab("Audio");
