@@ -35,9 +35,9 @@ async function study(entry, options?) {
   return { ...app, heard };
 }
 
-async function withCards(options?) {
+async function withCards(options?, cards = CARDS) {
   const app = await study("Quiz me", options);
-  await step(() => app.relay.last.done({ cards: CARDS }));
+  await step(() => app.relay.last.done({ cards }));
   await wait(10);
   expectLabelledControls();
   return app;
@@ -168,4 +168,16 @@ test("a reply that cannot be used is shown and spoken, and Retry makes the cards
   await chooseAction(control(/^Cells, Today/), "Delete");
   await press("Delete");
   expect([...device.storage.files.keys()].filter((path) => path.includes("library"))).toEqual([]);
+});
+
+test("a card's formula can be explored", async () => {
+  const words = "x squared";
+  const formulas = [{ latex: "x^2", words, at: 0, parts: [{ role: "base", words: "x" }] }];
+  await withCards({}, [
+    { ...CARDS[0], answer: [{ type: "formula", sentences: [{ text: words, formulas }] }] },
+  ]);
+  await press("Review");
+  await press("Show answer");
+  await press(/^Explore formula/);
+  expect(control(/^Base/)).toBeTruthy();
 });

@@ -157,3 +157,14 @@ test("a review lets go of cards whose source was deleted meanwhile", async () =>
   await sitting.load();
   expect([sitting.state.getState().queue, sitting.reader.state.getState().sections]).toEqual([[], []]);
 });
+
+test("a review that cannot be saved stays on its card", async () => {
+  const { app, cards } = await withDeck();
+  const sitting = new Sitting(app);
+  await sitting.load();
+  sitting.showAnswer();
+  jest.spyOn(app.device.files, "write").mockRejectedValueOnce(new Error("No space left"));
+  await expect(sitting.grade(true)).rejects.toThrow("save_failed");
+  expect(sitting.state.getState()).toMatchObject({ side: "answer", known: 0 });
+  expect((await cards())[0].memory).toBeNull();
+});
