@@ -16,7 +16,7 @@ import { ServicesProvider, useServices, useSetting } from "@/context/services";
 import { useAwaited } from "@/hooks/useAwaited";
 import { loadLocale } from "@/locales";
 import type { Device } from "@/services/device/device";
-import { openServices } from "@/services/services";
+import { openServices, type Services } from "@/services/services";
 import { TYPEFACE } from "@/theme/type";
 import { matchLanguage } from "@/utils/languages";
 import { Crashed } from "./Crashed";
@@ -28,12 +28,17 @@ const FONTS = {
   ...Ionicons.font,
 };
 
+/** Android may make the screens anew while a recording or an upload goes on, and they must find the same services. */
+const opened = new WeakMap<Device, Services>();
+
 async function launch(opening: Promise<Device>) {
   // Without its fonts the app still works, in the system's.
   const fonts = Promise.allSettled([loadAsync(FONTS)]);
   const device = await opening;
   try {
-    return { services: await openServices(device) };
+    const services = opened.get(device) ?? (await openServices(device));
+    opened.set(device, services);
+    return { services };
   } catch {
     return { apology: (await loadLocale(matchLanguage(device.system.languages()))).crash };
   } finally {

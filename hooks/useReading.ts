@@ -13,11 +13,12 @@ export function useItemReader({ id, place, play }: { id: string; place?: Place; 
 
   useFocusEffect(
     useCallback(() => {
-      services.openItem.setState({ id });
+      const open = { id };
+      services.openItem.setState(open, true);
       const leave = reader.attend();
       return () => {
         leave();
-        services.openItem.setState((open) => (open.id === id ? { id: null } : open));
+        if (services.openItem.getState() === open) services.openItem.setState({ id: null });
       };
     }, [services, reader, id]),
   );

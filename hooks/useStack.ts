@@ -13,6 +13,10 @@ const SCREENS = { capture: "Capture", recording: "Recording", conversation: "Con
 
 export function useOpenItem() {
   const stack = useStack();
-  return ({ kind, id }: ItemRef, where?: Omit<StackRoutes["Capture"], "id">) =>
-    kind === "course" ? stack.navigate("Courses") : stack.navigate(SCREENS[kind], { id, ...where });
+  return ({ kind, id }: ItemRef, where?: Omit<StackRoutes["Capture"], "id">) => {
+    // A second tap, or work that ends after the student has moved on, opens nothing.
+    if (!stack.isFocused()) return;
+    if (kind === "course") stack.navigate("Courses");
+    else stack.push(SCREENS[kind], { id, ...where });
+  };
 }

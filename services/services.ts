@@ -26,26 +26,30 @@ export async function openServices(device: Device): Promise<Services> {
   const search = new Search(core);
   const study = createStudy(core, search);
   reportJobs(core);
+
+  let resumed: Promise<void> | undefined;
+  async function takeUp() {
+    await core.jobs.start({
+      describe: describeJob(core),
+      ask: askJob(core),
+      doubleCheck: doubleCheckJob(core),
+      readDocument: readDocumentJob(core, passwords),
+      ...lectures.jobs,
+      ...study.jobs,
+    });
+    await device.audio.prepare();
+    const count = await core.library.adoptStrays();
+    if (count > 0) core.notices.confirm(core.t("items.adopted", { count }));
+    await lectures.recover();
+  }
+
   return {
     ...core,
     passwords,
     lectures,
     search,
     study,
-    async resume() {
-      await core.jobs.start({
-        describe: describeJob(core),
-        ask: askJob(core),
-        doubleCheck: doubleCheckJob(core),
-        readDocument: readDocumentJob(core, passwords),
-        ...lectures.jobs,
-        ...study.jobs,
-      });
-      await device.audio.prepare();
-      const count = await core.library.adoptStrays();
-      if (count > 0) core.notices.confirm(core.t("items.adopted", { count }));
-      await lectures.recover();
-    },
+    resume: () => (resumed ??= takeUp()),
     async deleteAllData() {
       core.narrator.silence();
       await lectures.abandon();

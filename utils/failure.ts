@@ -14,6 +14,8 @@ export const failureSchema = errorBodySchema.extend({
     "gone",
     "picture_too_large",
     "camera_failed",
+    "no_text",
+    "no_new_cards",
     "unexpected",
   ]),
 });

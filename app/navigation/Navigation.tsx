@@ -29,9 +29,6 @@ import { TabBar } from "./TabBar";
 const Tab = createBottomTabNavigator<TabRoutes>();
 const Stack = createNativeStackNavigator<StackRoutes>();
 
-/** Each item has a screen of its own in the stack, with its own reader. */
-const byItem = ({ params }: { params: { id: string } }) => params.id;
-
 function Tabs() {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
@@ -62,9 +59,9 @@ export function Navigation() {
       >
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Tutorial" component={TutorialScreen} />
-        <Stack.Screen name="Capture" component={CaptureScreen} getId={byItem} />
-        <Stack.Screen name="Recording" component={RecordingScreen} getId={byItem} />
-        <Stack.Screen name="Conversation" component={ConversationScreen} getId={byItem} />
+        <Stack.Screen name="Capture" component={CaptureScreen} />
+        <Stack.Screen name="Recording" component={RecordingScreen} />
+        <Stack.Screen name="Conversation" component={ConversationScreen} />
         <Stack.Screen name="Photograph" component={PhotographScreen} />
         <Stack.Screen name="Photo" component={PhotoScreen} />
         <Stack.Screen name="Pages" component={PagesScreen} />

@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/common/AppText";
 import { Control } from "@/components/common/Control";
 import { Icon } from "@/components/common/Icon";
@@ -27,7 +27,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         { paddingBottom: insets.bottom, paddingHorizontal: Math.max(insets.left, insets.right) },
       ]}
     >
-      <View role="tablist" style={styles.bar}>
+      <View
+        {...(Platform.OS === "ios" ? { accessibilityRole: "tabbar" } : { role: "tablist" })}
+        style={styles.bar}
+      >
         {PAIRS.map((pair) => (
           <View key={pair[0]} style={styles.pair}>
             {pair.map((name) => {
@@ -44,14 +47,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                   style={[styles.tab, chosen && styles.chosen]}
                 >
                   <Icon name={chosen ? ICONS[name] : `${ICONS[name]}-outline`} color={ink} />
-                  <AppText
-                    centered
-                    variant="caption"
-                    bold={chosen}
-                    color={ink}
-                    maxScale={PINNED_SCALE}
-                    style={styles.label}
-                  >
+                  <AppText centered variant="caption" bold={chosen} color={ink} maxScale={PINNED_SCALE}>
                     {tab.label}
                   </AppText>
                 </Control>
@@ -80,6 +76,5 @@ const useStyles = stylesFor(({ colors, space, corner, narrow, low }) =>
       borderRadius: corner.control,
     },
     chosen: { backgroundColor: colors.surfaceTinted },
-    label: { maxWidth: "100%" },
   }),
 );

@@ -33,6 +33,7 @@ export function letteringStyle(look: Look, lettering: Lettering): TextStyle {
     color: look.colors[color],
     textAlign: lettering.centered ? "center" : startsLeft ? "left" : "right",
     flexShrink: 1,
+    maxWidth: "100%",
   };
 }
 

@@ -1,5 +1,13 @@
 import { use, useRef, useState, type ReactNode } from "react";
-import { Pressable, StyleSheet, type StyleProp, type View, type ViewStyle } from "react-native";
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  type StyleProp,
+  type View,
+  type ViewProps,
+  type ViewStyle,
+} from "react-native";
 import { FocusContext, type ViewRef } from "@/context/focus";
 import { stylesFor, useLook } from "@/context/look";
 import { useServices } from "@/context/services";
@@ -30,6 +38,12 @@ interface ControlProps extends PressProps {
   language?: string;
   children: ReactNode;
 }
+
+/** VoiceOver has no tab role: it calls a button inside a tab bar a tab. */
+const SPECIAL_ROLES: Record<string, Pick<ViewProps, "accessibilityRole"> | undefined> = {
+  text: { accessibilityRole: "text" },
+  tab: Platform.select({ ios: { accessibilityRole: "button" } }),
+};
 
 /** The one pressable in the app. It requires a label and a hint, and no style can make it smaller than 48 pt. */
 export function Control(props: ControlProps) {
@@ -65,7 +79,7 @@ export function Control(props: ControlProps) {
   return (
     <Pressable
       ref={view}
-      {...(role === "text" ? { accessibilityRole: role } : { role })}
+      {...(SPECIAL_ROLES[role] ?? { role })}
       {...(role === "tab" ? { "aria-selected": chosen } : { "aria-checked": chosen })}
       aria-label={label}
       aria-disabled={unavailable !== undefined}

@@ -101,7 +101,7 @@ const useStyles = stylesFor(({ colors, space, corner, size, narrow }) =>
       paddingVertical: space.sm,
       borderRadius: corner.card,
     },
-    text: { flex: 1 },
+    text: { flex: 1, alignItems: "flex-start" },
     track: { width: 52, padding: 2, borderWidth: 2, borderColor: colors.outline, borderRadius: corner.round },
     trackOn: { alignItems: "flex-end", borderColor: colors.primary, backgroundColor: colors.primary },
     thumb: { width: 24, height: 24, borderRadius: corner.round, backgroundColor: colors.outline },

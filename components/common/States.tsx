@@ -40,7 +40,7 @@ export function Banner({ tone, text, icon = TONE_ICONS[tone], children }: Status
     <View style={[styles.banner, { borderColor: colors[tone === "textMuted" ? "outline" : tone] }]}>
       <View style={styles.line}>
         <Icon name={icon} color={tone} />
-        <AppText bold color={tone} style={styles.fitted}>
+        <AppText bold color={tone}>
           {text}
         </AppText>
       </View>
@@ -59,9 +59,7 @@ export function Waiting({ text }: { text: string }) {
       ) : (
         <ActivityIndicator aria-hidden color={colors.primary} />
       )}
-      <AppText color="textMuted" style={styles.fitted}>
-        {text}
-      </AppText>
+      <AppText color="textMuted">{text}</AppText>
     </View>
   );
 }
@@ -93,7 +91,7 @@ export function EmptyState({ icon, text, children }: { icon: IconName; text: str
   return (
     <View style={styles.empty}>
       <Icon name={icon} size={48} />
-      <AppText centered color="textMuted" style={styles.fitted}>
+      <AppText centered color="textMuted">
         {text}
       </AppText>
       {children}
@@ -103,11 +101,10 @@ export function EmptyState({ icon, text, children }: { icon: IconName; text: str
 
 const useStyles = stylesFor(({ colors, space, corner, narrow }) =>
   StyleSheet.create({
-    status: { flexDirection: "row", alignItems: "center", gap: space.xs },
+    status: { flexDirection: "row", alignItems: "center", gap: space.xs, maxWidth: "100%" },
     line: narrow
       ? { alignItems: "flex-start" }
       : { flexDirection: "row", alignItems: "center", gap: space.sm },
-    fitted: { maxWidth: "100%" },
     banner: {
       gap: space.sm,
       padding: narrow ? space.sm : space.md - space.xs,

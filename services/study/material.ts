@@ -58,9 +58,7 @@ export class Material {
     for (const entry of this.entriesOf(about)) items.push(await this.readItem(entry));
     const excerpts = items.flatMap((item) => item ?? []);
     if (excerpts.length > 0) return { excerpts, whole: items.every((item) => item?.length) };
-    throw new AppError(
-      items.includes(null) ? "damaged" : { error: "refused", message: this.core.t("study.noText") },
-    );
+    throw new AppError(items.includes(null) ? "damaged" : "no_text");
   }
 
   private entriesOf({ kind, id }: MaterialRef): SourceEntry[] {

@@ -47,7 +47,7 @@ export const quizJob = (core: Core, material: Material) =>
       }
       return changeCards((deck) => {
         const added = newAmong(made, deck);
-        if (added.length === 0) throw new AppError({ error: "refused", message: t("deck.nothingNew") });
+        if (added.length === 0) throw new AppError("no_new_cards");
         return [...deck, ...added];
       });
     },

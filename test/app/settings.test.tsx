@@ -62,7 +62,7 @@ test("the picker starts with the phone's languages, and announces what a search 
   expect(control("Français, French", "radio").props.accessibilityLanguage).toBe("fr");
   await press("Français, French", "radio");
   expect(saved()).toMatchObject({ appLanguage: "fr", answerLanguage: null });
-  expect(screen.getAllByRole("tab").at(-1)).toBeSelected();
+  expect(control(undefined, "tab")).toBeSelected();
 });
 
 test("answers come in their own language until it is the same as the app's again", async () => {

@@ -135,5 +135,5 @@ test("material with no text costs no request, and says why", async () => {
   const app = await launch();
   const chat = await askAbout(app, await storeLecture(app, []), "What was said?");
   expect(app.relay.calls).toEqual([]);
-  expect((await app.library.load(chat)).jobs[0].failure.message).toBe("There is no text to study here yet.");
+  expect((await app.library.load(chat)).jobs[0].failure.error).toBe("no_text");
 });

@@ -94,7 +94,7 @@ test("a card with an invented quote or a doubled question is dropped, and the re
 
 test.each([
   [[INVENTED], { reason: "malformed_reply" }],
-  [[], { message: "No new cards could be made from this material." }],
+  [[], { error: "no_new_cards" }],
 ])("with no card left, the quiz fails and leaves no deck", async (cards, failure) => {
   const app = await launch();
   const lecture = await storeLecture(app, FACTS);

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
 import { App } from "@/app/App";
 import { fakeDevice } from "@/test/fakes/device";
 import { settled } from "./launch";
@@ -26,7 +27,8 @@ export async function renderApp(options = {}) {
   return { device, relay: device.transport, speaker: device.speaker, screenReader: device.screenReader };
 }
 
-export const control = (name, role = "button") => screen.getAllByRole(role, { name }).at(-1);
+export const control = (name, role = "button") =>
+  screen.getAllByRole(role === "tab" && Platform.OS === "ios" ? "button" : role, { name }).at(-1);
 
 export const press = (name, role = "button") => step(() => fireEvent.press(control(name, role)));
 
