@@ -1,5 +1,6 @@
 import { openCore, type Core } from "./core";
 import type { Device } from "./device/device";
+import { clearExportsOnDelete } from "./export/exportFolder";
 import { createLectures } from "./lectures/lectures";
 import { reportJobs } from "./narration/jobNews";
 import { Search } from "./search/search";
@@ -26,6 +27,7 @@ export async function openServices(device: Device): Promise<Services> {
   const search = new Search(core);
   const study = createStudy(core, search);
   reportJobs(core);
+  clearExportsOnDelete(core);
 
   let resumed: Promise<void> | undefined;
   async function takeUp() {
