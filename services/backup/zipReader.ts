@@ -7,6 +7,8 @@ import { readDirectory, startOfData, type ReadBytes, type ZipEntry } from "./zip
 
 /** Deflated bytes can swell a thousandfold, so fewer are taken at once. */
 const DEFLATED_CHUNK_BYTES = 32 * 1024;
+/** A stored block of 64 kB yields nothing until it is whole. Far more than that lies past the stream's end. */
+const MOST_IDLE_BYTES = 256 * 1024;
 const LARGEST_TEXT = 64 * 1024 * 1024;
 
 /** Reads a zip a piece at a time. Whatever is wrong with the file is a Refusal. */
@@ -56,14 +58,15 @@ export class ZipReader {
 function inflater(): (packed: Uint8Array, last: boolean) => Uint8Array[] {
   const pieces: Uint8Array[] = [];
   const inflate = new Inflate((piece) => pieces.push(piece));
+  let idleBytes = 0;
   return (packed, last) => {
     try {
       inflate.push(packed, last);
     } catch {
       throw new Refusal("altered");
     }
-    // A whole chunk that yields nothing lies past the stream's end, where it would pile up in memory.
-    if (!last && pieces.every((piece) => piece.length === 0)) throw new Refusal("altered");
+    idleBytes = pieces.some((piece) => piece.length > 0) ? 0 : idleBytes + packed.length;
+    if (idleBytes > MOST_IDLE_BYTES) throw new Refusal("altered");
     return pieces.splice(0);
   };
 }

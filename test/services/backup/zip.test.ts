@@ -78,6 +78,23 @@ test("a file of more than 4 GB, and one that lies beyond it, are found", async (
   expect(await reader.text(reader.entries.get("last"))).toBe("the end");
 });
 
+test("deflate's longest stored blocks, which some tools write for photos, are read", async () => {
+  const text = "x".repeat(0xffff);
+  const block = (last) => Buffer.concat([Buffer.from([last, 0xff, 0xff, 0, 0]), Buffer.from(text)]);
+  const pieces = [];
+  const zip = new Zip((_error, bytes) => pieces.push(bytes));
+  const photo = {
+    filename: "a",
+    size: 2 * text.length,
+    crc: crc32(Buffer.from(text + text)),
+    compression: 8,
+  };
+  zip.add(photo);
+  photo.ondata(null, Buffer.concat([block(0), block(1)]), true);
+  zip.end();
+  expect(await contentsOf(Buffer.concat(pieces))).toEqual([text + text]);
+});
+
 test("a file that swells past its stated size is refused before it is handed over", async () => {
   const reader = await ZipReader.open(sparseFile(zipSync({ a: new Uint8Array(1e6) })), "");
   const take = jest.fn();
