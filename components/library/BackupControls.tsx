@@ -1,17 +1,17 @@
-import { useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useStore } from "zustand";
 import { AppText } from "@/components/common/AppText";
 import { Button } from "@/components/common/Button";
 import { RowGroup } from "@/components/common/Layout";
 import { SwitchRow } from "@/components/common/Row";
-import { Banner, ProgressBar } from "@/components/common/States";
+import { Banner, ProgressBar, Waiting } from "@/components/common/States";
 import { useServices } from "@/context/services";
-import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useWords } from "@/hooks/useWords";
 import type { Backups, BackupState } from "@/services/backup/backups";
 
-/** Progress is announced in steps of this many percent. */
-const SPOKEN_STEP = 25;
+/** Progress is announced by the clock, so that quick work says only how it ended. */
+const FIRST_NEWS_MS = 1000;
+const NEWS_MS = 15_000;
 
 /** Back Up and Restore. The one that runs turns into Cancel, so focus stays where it is. */
 export function BackupControls({ backups }: { backups: Backups }) {
@@ -76,11 +76,29 @@ export function BackupControls({ backups }: { backups: Backups }) {
   );
 }
 
-function Progress({ task, percent }: NonNullable<BackupState["running"]>) {
+type Running = NonNullable<BackupState["running"]>;
+
+function Progress({ task, percent }: Running) {
   const { t } = useWords();
-  const textAt = (value: number) => t(`backup.${task}.working`, { percent: value });
-  useAnnouncement(textAt(Math.min(percent - (percent % SPOKEN_STEP), 100 - SPOKEN_STEP)), {
-    topic: "backup",
-  });
-  return <ProgressBar text={textAt(percent)} fraction={percent / 100} />;
+  return percent === undefined ? (
+    <Waiting text={t("common.loading")} />
+  ) : (
+    <Meter task={task} percent={percent} />
+  );
+}
+
+function Meter({ task, percent }: Required<Running>) {
+  const { narrator } = useServices();
+  const { t } = useWords();
+  const text = t(`backup.${task}.working`, { percent });
+  const tell = useEffectEvent(() => narrator.announce(text, "backup"));
+  useEffect(() => {
+    const first = setTimeout(() => tell(), FIRST_NEWS_MS);
+    const later = setInterval(() => tell(), NEWS_MS);
+    return () => {
+      clearTimeout(first);
+      clearInterval(later);
+    };
+  }, []);
+  return <ProgressBar text={text} fraction={percent / 100} />;
 }

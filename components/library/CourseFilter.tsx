@@ -44,7 +44,7 @@ export function CourseFilter() {
         <ButtonRow>
           {selected && (
             <Button
-              {...words("courses.ask")}
+              {...words("study.ask")}
               icon="chatbubbles-outline"
               onPress={() => sheet.close(() => ask(selected))}
             />

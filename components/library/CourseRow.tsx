@@ -47,7 +47,7 @@ export function CourseRow({ course }: { course: Course }) {
           selected
             ? { ...words("courses.all"), icon: "funnel-outline", onPress: () => select(null) }
             : { ...words("courses.show"), icon: "funnel-outline", onPress: () => select(course) },
-          { ...words("courses.ask"), icon: "chatbubbles-outline", onPress: () => ask(course) },
+          { ...words("study.ask"), icon: "chatbubbles-outline", onPress: () => ask(course) },
           { ...words("naming.rename"), icon: "pencil-outline", onPress: rename.open },
           { ...words("items.delete"), icon: "trash-outline", onPress: confirm.open },
         ]}

@@ -34,7 +34,13 @@ export function HitRow({ hit, terms, ref }: { hit: Hit; terms: readonly string[]
   return (
     <Control
       ref={ref}
-      label={[runs.map((run) => run.text).join(""), ...where].join(", ")}
+      label={[
+        runs
+          .map((run) => run.text)
+          .join("")
+          .replace(/\.$/, ""),
+        ...where,
+      ].join(", ")}
       hint={t(place ? "finding.openHint" : "items.openHint")}
       language={language}
       onPress={open}

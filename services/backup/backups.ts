@@ -23,7 +23,8 @@ interface Outcome {
 }
 
 export interface BackupState {
-  running?: { task: Task; percent: number };
+  /** It has no `percent` until the work begins. */
+  running?: { task: Task; percent?: number };
   outcome?: Outcome;
 }
 
@@ -76,9 +77,9 @@ export class Backups {
     if (this.state.getState().running) return null;
     const { device, narrator } = this.core;
     const { signal } = (this.controller = new AbortController());
-    const show = (percent: number) => this.state.setState({ running: { task, percent } }, true);
+    const show = (percent?: number) => this.state.setState({ running: { task, percent } }, true);
     const letSleep = device.system.keepAwake();
-    show(0);
+    show();
     const outcome = await work(new Transfer(signal, show)).catch((error: unknown) =>
       this.failure(error, signal),
     );

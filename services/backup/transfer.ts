@@ -24,7 +24,7 @@ export class Transfer {
   private readonly slices = new TimeSlices();
   private done = 0;
   private total = Infinity;
-  private percent = 0;
+  private percent = -1;
 
   constructor(
     private readonly signal?: AbortSignal,

@@ -41,7 +41,7 @@ test("work that is saved while a restore runs is kept", async () => {
   let saving;
   const transfer = new Transfer(
     new AbortController().signal,
-    () => (saving ??= rename(phone, entry, "Meanwhile")),
+    (percent) => percent > 0 && (saving ??= rename(phone, entry, "Meanwhile")),
   );
   expect(await restoreInto(phone, (await backupOf(old)).zip, transfer)).toBe(0);
   expect((await phone.library.load(entry)).title).toBe("Meanwhile");
