@@ -7,8 +7,8 @@ import { mergeCopies } from "./copies";
 import { Refusal } from "./refusal";
 import { requireSpace, requireWhole, WORK_FOLDER, type Keeper, type Transfer } from "./transfer";
 
-/** For the progress bar: saving an item takes about as long as checking this many bytes. */
-const SAVE_WEIGHT = 100_000;
+/** For the progress bar: opening a file, or saving an item, counts as checking this many bytes. */
+const STEP_WEIGHT = 100_000;
 
 /**
  * Merges a backup into the library, wholly or not at all, and uses up the file. Resolves with the number of items
@@ -35,7 +35,7 @@ export async function restore(keeper: Keeper, file: string, transfer: Transfer):
     }
 
     await unpack(keeper, archive, arrivals, transfer);
-    return await keeper.library.putAll(arrivals, () => transfer.advance(SAVE_WEIGHT));
+    return await keeper.library.putAll(arrivals, () => transfer.advance(STEP_WEIGHT));
   } finally {
     await Promise.allSettled([files.remove(WORK_FOLDER)]);
   }
@@ -74,7 +74,9 @@ async function unpack(
 ) {
   const asides = new Map(arrivals.flatMap(({ moves }) => moves.map(({ from, to }) => [to, from])));
   await requireSpace(files, totalSize([...asides.keys()].flatMap((path) => archive.files.get(path) ?? [])));
-  transfer.expect(totalSize([...archive.files.values()]) + arrivals.length * SAVE_WEIGHT);
+  transfer.expect(
+    totalSize([...archive.files.values()]) + (archive.files.size + arrivals.length) * STEP_WEIGHT,
+  );
   for (const [path, entry] of archive.files) {
     const aside = asides.get(path);
     await archive.zip.unpack(entry, async (piece) => {
@@ -82,5 +84,6 @@ async function unpack(
       await transfer.advance(piece.length);
     });
     if (aside) await requireWhole(files, aside, entry.size);
+    await transfer.advance(STEP_WEIGHT);
   }
 }
