@@ -16,6 +16,7 @@ export class BusyError extends RelayError {
     readonly fault: keyof typeof MESSAGES,
     retryAfter = 5,
   ) {
-    super("busy", { message: MESSAGES[fault], retryAfter });
+    // A recording's minutes are known only once it has been taken in and opened.
+    super("busy", { message: MESSAGES[fault], retryAfter }, fault === "audio_ceiling" ? "work" : "nothing");
   }
 }

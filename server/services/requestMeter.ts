@@ -56,33 +56,28 @@ export class RequestMeter implements Meter {
     this.requests = Math.max(0, this.requests - 1);
   }
 
-  refund(): Promise<void> {
-    return this.inTurn(() => this.giveBack(Math.min(1, this.requests), 0));
+  refund(cost: Cost = "work"): Promise<void> {
+    return this.inTurn(() => this.giveBack(Math.min(1, this.requests), 0, cost));
   }
 
-  /** Gives back all that is still charged. The provider bills a refusal, so the shared limits keep that. */
-  refundFailure({ body }: RelayError): Promise<void> {
+  /** Gives back all that is still charged. */
+  refundFailure({ cost }: RelayError): Promise<void> {
     this.failed = true;
-    return this.inTurn(() =>
-      body.error === "refused"
-        ? this.giveBack(this.requests, 0, [])
-        : this.giveBack(this.requests, this.audioSeconds),
-    );
+    return this.inTurn(() => this.giveBack(this.requests, cost === "bill" ? 0 : this.audioSeconds, cost));
   }
 
-  private async giveBack(
-    requests: number,
-    audioSeconds: number,
-    shared = [this.quotas.address, this.quotas.requests],
-  ): Promise<void> {
+  /** The address keeps what cost work, and the relay's ceiling what may be billed, or neither would have a bound. */
+  private async giveBack(requests: number, audioSeconds: number, cost: Cost): Promise<void> {
+    const { install, address, requests: ceiling, audio } = this.quotas;
+    const shared = { nothing: [address, ceiling], work: [ceiling], bill: [] }[cost];
     this.requests -= requests;
     this.audioSeconds -= audioSeconds;
     try {
       if (requests) {
-        const [own = 0] = await this.add([this.quotas.install, ...shared], -requests);
+        const [own = 0] = await this.add([install, ...shared], -requests);
         this.noteUsed(Math.max(0, own - requests));
       }
-      if (audioSeconds) await this.add([this.quotas.audio], -audioSeconds);
+      if (audioSeconds) await this.add([audio], -audioSeconds);
     } catch {
       // The student still gets the answer, or the true reason for its failure.
       this.relay.log.warn({ requests, audioSeconds }, "a refund was lost");

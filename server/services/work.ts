@@ -1,5 +1,6 @@
 import type { StreamEvent } from "@/contract/events";
 import type { Provider } from "./provider/provider";
+import type { Cost } from "./relayError";
 
 /** The operator's settings that shape the work itself. */
 export interface Tuning {
@@ -27,8 +28,8 @@ export interface Work {
 export interface Meter {
   /** Charges one more, unless that would leave the install fewer than `keep`. */
   charge(keep: number): Promise<boolean>;
-  /** Gives one back. */
-  refund(): Promise<void>;
+  /** Gives one back to the student. Unless told otherwise, it has cost the relay's own work. */
+  refund(cost?: Cost): Promise<void>;
   /** Makes one charge final, for a page that has been delivered. */
   keep(): void;
   /** Counts audio against the relay's daily ceiling, and rejects with `busy` past it. */

@@ -3,6 +3,7 @@ import { availableParallelism } from "node:os";
 import type { Readable } from "node:stream";
 import { text } from "node:stream/consumers";
 import pLimit from "p-limit";
+import { BusyError } from "@/server/services/busy";
 import { RelayError } from "@/server/services/relayError";
 
 type Program = "ffmpeg" | "ffprobe";
@@ -40,8 +41,8 @@ export const input = (path: string) => [
 
 function failureOf(program: Program, exitCode: number | null, complaint: string): RelayError {
   // A process that was killed, or a full disk, says nothing about the student's file.
-  if (exitCode === null || exitCode === 255 || complaint.includes("No space left"))
-    return new RelayError("busy");
+  if (complaint.includes("No space left")) return new BusyError("disk", 60);
+  if (exitCode === null || exitCode === 255) return new BusyError("full", 30);
   if (exitCode < 0)
     return new RelayError("provider_failed", { message: "Transcribing needs ffmpeg on the relay." });
   const recognised = program === "ffmpeg" || complaint.includes("moov atom not found");

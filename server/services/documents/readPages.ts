@@ -41,7 +41,7 @@ export async function readPages(
       return { number: page, ...reading, image: prepared.image };
     } catch (error) {
       if (signal.aborted || !(error instanceof RelayError)) throw error;
-      if (prepared?.usesModel) await work.meter.refund();
+      if (prepared?.usesModel) await work.meter.refund(error.cost);
       return { number: page, text: "", blocks: [], error: error.body, image: prepared?.image };
     }
   }

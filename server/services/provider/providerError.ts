@@ -1,19 +1,19 @@
 import { APIConnectionError, APIError } from "openai";
 import { RelayError } from "@/server/services/relayError";
 
-const MESSAGES = {
-  unreachable: "The AI server cannot be reached.",
-  bad_key: "The AI server did not accept the relay's key.",
-  no_quota: "The relay's account at the AI server is out of credit.",
-  not_found: "The AI server does not have this route or model.",
-  rejected: "The AI server did not accept the request.",
-  overloaded: "The AI server is busy.",
-  server_error: "The AI server failed.",
-  cut_short: "The AI server's answer broke off.",
-  empty: "The AI server's answer was empty.",
-  malformed: "The AI server's answer could not be understood.",
-};
-export type ProviderFault = keyof typeof MESSAGES;
+const FAULTS = {
+  unreachable: ["nothing", "The AI server cannot be reached."],
+  bad_key: ["nothing", "The AI server did not accept the relay's key."],
+  no_quota: ["nothing", "The relay's account at the AI server is out of credit."],
+  not_found: ["nothing", "The AI server does not have this route or model."],
+  overloaded: ["nothing", "The AI server is busy."],
+  server_error: ["nothing", "The AI server failed."],
+  rejected: ["work", "The AI server did not accept the request."],
+  cut_short: ["bill", "The AI server's answer broke off."],
+  empty: ["bill", "The AI server's answer was empty."],
+  malformed: ["bill", "The AI server's answer could not be understood."],
+} as const;
+export type ProviderFault = keyof typeof FAULTS;
 
 const USUAL_WAIT_SECONDS = 10;
 const LONGEST_WAIT_SECONDS = 300;
@@ -28,10 +28,10 @@ export class ProviderError extends RelayError {
     /** The wait that the provider asked for. */
     readonly waitSeconds?: number,
   ) {
-    const message = MESSAGES[fault];
+    const [cost, message] = FAULTS[fault];
     const retryAfter = Math.ceil(Math.min(waitSeconds ?? USUAL_WAIT_SECONDS, LONGEST_WAIT_SECONDS));
     const busy = fault === "overloaded";
-    super(busy ? "busy" : "provider_failed", busy ? { message, retryAfter } : { message });
+    super(busy ? "busy" : "provider_failed", busy ? { message, retryAfter } : { message }, cost);
   }
 }
 

@@ -46,7 +46,10 @@ describe("deadlines and leaving", () => {
     const relay = await rig.start({ STALLED_CLIENT_MS: "100" });
     assert.equal((await beginUpload(relay.url, "transcribe").answer).code, "ECONNRESET");
     await relay.close();
-    assert.deepEqual([await rig.used(""), rig.scratchFiles(), relay.logged[0].error], [0, [], "timeout"]);
+    assert.deepEqual(
+      [await rig.used("install"), rig.scratchFiles(), relay.logged[0].error],
+      [0, [], "timeout"],
+    );
   });
 
   it("does not take a client that waits for its answer for a stalled one", async () => {

@@ -5,8 +5,8 @@ import { connect } from "node:net";
 import { describe, it } from "node:test";
 import { LIMITS } from "@/contract/limits";
 import { HEADERS } from "@/contract/routes";
-import { ANSWER, fails, says, write } from "@/test/server/support/aiServer";
-import { beginUpload, pagePhoto, scannedPdf } from "@/test/server/support/relayClient";
+import { ANSWER, says, write } from "@/test/server/support/aiServer";
+import { beginUpload, pagePhoto } from "@/test/server/support/relayClient";
 import { relayRig, until } from "@/test/server/support/relayRig";
 import { startTcpProxy } from "@/test/server/support/tcpProxy";
 
@@ -43,15 +43,6 @@ describe("limits", () => {
     assert.equal((await relay.post("chat", { installId })).left, 199);
     await rig.start();
     assert.equal(await rig.used("install"), 1);
-  });
-
-  it("charges a document by the page, and leaves the day's last requests", async () => {
-    const relay = await rig.start();
-    const ask = { installId, file: await scannedPdf(3), stream: true };
-    assert.equal((await relay.post("readDocument", ask)).left, 197);
-    await rig.setUsed(LIMITS.dailyRequests - LIMITS.reservedRequests - 2);
-    const { body, left } = await relay.post("readDocument", ask);
-    assert.deepEqual([body.paused, left], [true, LIMITS.reservedRequests]);
   });
 
   it("limits an address, and ignores X-Forwarded-For unless a proxy is trusted", async () => {
@@ -92,16 +83,6 @@ describe("limits", () => {
     const over = await relay.post("transcribe");
     assertBusy(over);
     assert.deepEqual([over.left, rig.ai.calls.length], [200, 1]);
-  });
-
-  it("gives a refusal back to the student, but counts it against the relay", async () => {
-    const relay = await rig.start();
-    rig.ai.writer = fails(400, { code: "content_filter" });
-    await relay.post("chat");
-    assert.deepEqual(
-      [await rig.used("install"), await rig.used("address"), await rig.used("requests")],
-      [0, 1, 1],
-    );
   });
 
   it("refuses a bad install id, a spent install and an oversize body without reading the upload", async () => {

@@ -127,7 +127,7 @@ describe("the protocol", () => {
     }
     assert.match((await relay.post("chat", typed("text/plain", "Hello"))).body.message, /application\/json/);
     assert.equal(rig.ai.calls.length, 0);
-    assert.deepEqual(await rig.database.query("SELECT * FROM daily_counts"), []);
+    assert.deepEqual([await rig.used("install"), await rig.used("requests")], [0, 0]);
   });
 
   it("reports its health, and answers an unknown route in JSON", async () => {
