@@ -6,7 +6,9 @@ import { checkHeaders } from "@/server/middleware/admission";
 import { failureOf } from "@/server/middleware/failures";
 import { readBody } from "@/server/middleware/requestBody";
 import { noteFailure } from "@/server/middleware/requestLog";
+import { watchUpload } from "@/server/middleware/uploadPace";
 import type { Relay } from "@/server/relay";
+import type { Place } from "@/server/services/capacity";
 import { watched } from "@/server/services/provider/watched";
 import { RelayError } from "@/server/services/relayError";
 import { RequestMeter } from "@/server/services/requestMeter";
@@ -35,7 +37,8 @@ export class Exchange<Name extends RouteName> {
   private readonly meter: RequestMeter;
   private readonly reply: Reply;
   private readonly scratch: Scratch;
-  private leavePlace: (() => void) | undefined;
+  private readonly network: string;
+  private place: Place | undefined;
 
   constructor(
     private readonly relay: Relay,
@@ -43,7 +46,9 @@ export class Exchange<Name extends RouteName> {
     private readonly req: Request,
     private readonly res: Response,
   ) {
-    this.meter = new RequestMeter(relay, checkHeaders(route, req));
+    const caller = checkHeaders(route, req);
+    this.network = caller.network;
+    this.meter = new RequestMeter(relay, caller);
     this.reply = new Reply(res, this.meter);
     this.scratch = new Scratch(relay.settings.SCRATCH_DIR);
     // Every page or piece in flight listens to this one signal.
@@ -72,7 +77,7 @@ export class Exchange<Name extends RouteName> {
     }
     void closed.then(() => {
       this.reply.stopKeepAlive();
-      this.leavePlace?.();
+      this.place?.leave();
     });
 
     await this.scratch
@@ -80,6 +85,7 @@ export class Exchange<Name extends RouteName> {
       .catch((error: unknown) => log.error(traceOf(error), "media was left for the sweep"));
     if (!this.res.destroyed) {
       this.res.setTimeout(settings.STALLED_CLIENT_MS);
+      this.place?.setInTransfer(true);
       answer?.();
     }
     await closed;
@@ -87,16 +93,16 @@ export class Exchange<Name extends RouteName> {
 
   /** A place is taken only after the charge, so that installs past their limit cannot crowd others out. */
   private async admit(): Promise<void> {
-    this.relay.capacity.requireRoom(this.route);
+    this.relay.capacity.requireRoom(this.route, this.network);
     if (!(await this.meter.charge(0))) throw new RelayError("rate_limit");
-    this.leavePlace = this.relay.capacity.take(this.route);
+    this.place = this.relay.capacity.take(this.route, this.network);
   }
 
   private async receive() {
     const { req, res } = this;
     if (req.get("Expect")) res.writeContinue();
-    req.setTimeout(this.relay.settings.STALLED_CLIENT_MS, () => {
-      const stalled = new RelayError("timeout");
+    const stopWatching = watchUpload(req, this.relay.settings.STALLED_CLIENT_MS, () => {
+      const stalled = new RelayError("timeout", {}, "work");
       noteFailure(res, stalled);
       this.ending.abort(stalled);
       req.destroy();
@@ -104,7 +110,8 @@ export class Exchange<Name extends RouteName> {
     try {
       return await this.untilEnded(() => readBody(this.route, req, res, this.scratch));
     } finally {
-      res.socket?.setTimeout(0);
+      stopWatching();
+      this.place?.setInTransfer(false);
     }
   }
 

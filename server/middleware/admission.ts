@@ -1,7 +1,7 @@
 import type { Request } from "express";
 import { installIdSchema } from "@/contract/requests";
 import { HEADERS, type RouteName, ROUTES } from "@/contract/routes";
-import type { Caller } from "@/server/services/quotas";
+import { type Caller, networkOf } from "@/server/services/quotas";
 import { RelayError } from "@/server/services/relayError";
 import { maxBodyBytes, tooLarge } from "./requestBody";
 
@@ -14,5 +14,5 @@ export function checkHeaders(route: RouteName, req: Request): Caller {
   if (Number(req.get("Content-Length")) > maxBodyBytes(route)) throw tooLarge(route);
   const type = ROUTES[route].upload ? "multipart/form-data" : "application/json";
   if (!req.is(type)) throw new RelayError("invalid_request", { message: `The body must be ${type}.` });
-  return { installId: installId.data, address: req.ip ?? "" };
+  return { installId: installId.data, network: networkOf(req.ip ?? "") };
 }

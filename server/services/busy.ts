@@ -2,6 +2,7 @@ import { RelayError } from "./relayError";
 
 const MESSAGES = {
   full: "The relay is doing all the work that it can take.",
+  address_full: "This network is sending all that the relay can take from it at once.",
   stopping: "The relay is restarting.",
   database: "The relay cannot count requests at the moment.",
   disk: "The relay has no room for the file at the moment.",

@@ -9,13 +9,13 @@ export const utcDay = (time: number) => new Date(time).toISOString().slice(0, 10
 
 export interface Caller {
   installId: string;
-  address: string;
+  network: string;
 }
 
 export type Quotas = Record<"install" | "address" | "requests" | "audio", Quota>;
 
 /** One IPv6 subscriber has a whole /64 to pick addresses from. */
-function networkOf(address: string): string {
+export function networkOf(address: string): string {
   if (!ipaddr.isValid(address)) return address;
   return ipaddr.process(address).toByteArray().slice(0, 8).join(".");
 }
@@ -27,7 +27,7 @@ export function quotasFor(caller: Caller, day: string, settings: Settings, addre
   return {
     install: { key: `install:${digest(caller.installId.toLowerCase())}`, cap: LIMITS.dailyRequests },
     address: {
-      key: `address:${digest(addressSecret, networkOf(caller.address))}`,
+      key: `address:${digest(addressSecret, caller.network)}`,
       cap: settings.ADDRESS_DAILY_REQUESTS,
     },
     requests: { key: "requests", cap: settings.RELAY_DAILY_REQUESTS },

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
+import { readdirSync } from "node:fs";
 import { connect } from "node:net";
 import { describe, it } from "node:test";
 import { LIMITS } from "@/contract/limits";
@@ -167,7 +168,29 @@ describe("limits", () => {
       await until(() => relay.logged.some(({ error }) => error === "client_left"));
       assert.equal((await relay.post(route)).status, 200);
     });
+
+    it(`keeps a quarter of ${setting} from one network's slow uploads`, async () => {
+      const relay = await rig.start({ [setting]: "4", TRUSTED_PROXIES: "1" });
+      const campus = from("192.0.2.1");
+      const uploads = [1, 2, 3].map(() => beginUpload(relay.url, "transcribe", campus.headers));
+      await until(() => readdirSync(rig.scratch).length === 3);
+      assertBusy(await relay.post(route, campus));
+      assert.equal((await relay.post(route, from("192.0.2.2"))).status, 200);
+      for (const { req } of uploads) req.destroy();
+      await until(rig.scratchIsEmpty);
+      assert.equal((await relay.post(route, campus)).status, 200);
+    });
   }
+
+  it("lets one network fill every place with requests that have arrived", async () => {
+    const relay = await rig.start({ MAX_IN_FLIGHT: "4" });
+    const open = [];
+    while (open.length < 4) open.push({ answer: relay.post("chat"), call: await rig.ai.holdNextCall() });
+    for (const { answer, call } of open) {
+      says(ANSWER)(call.res);
+      assert.equal((await answer).body.text, ANSWER);
+    }
+  });
 
   it("answers busy and calls no provider while PostgreSQL is down, then recovers", async (t) => {
     const proxy = await startTcpProxy(rig.database.url);
