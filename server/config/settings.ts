@@ -18,7 +18,17 @@ const address = z.url({
   error: ({ input }) => (input === undefined ? "is not set" : "must start with http:// or https://"),
 });
 
-export const relaySchema = z.object({
+/** The settings that shape the work itself. */
+const tuningSchema = z.object({
+  MODEL_CONCURRENCY: count(10),
+  SUMMARY_CHUNK_CHARS: whole.min(2000).default(LIMITS.summaryChunkChars),
+  TRANSCRIBE_CONCURRENCY: count(18),
+  TRANSCRIBE_PIECE_SECONDS: whole.min(10).default(300),
+  TRANSCRIBE_TIMEOUT_MS: count(LIMITS.transcribeTimeoutMs),
+});
+export type Tuning = z.infer<typeof tuningSchema>;
+
+export const relaySchema = tuningSchema.extend({
   PORT: whole.max(65_535).default(8787),
   HOST: text.optional(),
   TRUSTED_PROXIES: whole.default(0),
@@ -33,15 +43,9 @@ export const relaySchema = z.object({
   MAX_FILES_IN_FLIGHT: count(32),
 
   QUIET_TIMEOUT_MS: count(LIMITS.quietTimeoutMs),
-  TRANSCRIBE_TIMEOUT_MS: count(LIMITS.transcribeTimeoutMs),
   STALLED_CLIENT_MS: count(60_000),
   KEEP_ALIVE_MS: count(10_000),
   SHUTDOWN_GRACE_MS: count(LIMITS.transcribeTimeoutMs),
-
-  MODEL_CONCURRENCY: count(10),
-  SUMMARY_CHUNK_CHARS: whole.min(2000).default(LIMITS.summaryChunkChars),
-  TRANSCRIBE_CONCURRENCY: count(18),
-  TRANSCRIBE_PIECE_SECONDS: whole.min(10).default(300),
 });
 export type Settings = z.infer<typeof relaySchema>;
 

@@ -141,12 +141,7 @@ export class Exchange<Name extends RouteName> {
         onProgress();
         this.reply.noteWork();
       }),
-      tuning: {
-        transcribePieceSeconds: settings.TRANSCRIBE_PIECE_SECONDS,
-        transcribeConcurrency: settings.TRANSCRIBE_CONCURRENCY,
-        summaryChunkChars: settings.SUMMARY_CHUNK_CHARS,
-        modelConcurrency: settings.MODEL_CONCURRENCY,
-      },
+      tuning: settings,
       signal: this.ending.signal,
       emit: (event) => {
         onProgress();

@@ -20,7 +20,7 @@ export function gatherReplies<Part, Result>(
     work.emit({ event: "progress", data: { done, total: parts.length } });
   };
   report();
-  const pace = { concurrency: work.tuning.modelConcurrency, signal: work.signal };
+  const pace = { concurrency: work.tuning.MODEL_CONCURRENCY, signal: work.signal };
   return inParallel(parts, pace, async (part, signal, index) => {
     const ask: Ask = async (prompt) => {
       let text = "";

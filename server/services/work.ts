@@ -1,15 +1,7 @@
 import type { StreamEvent } from "@/contract/events";
+import type { Tuning } from "@/server/config/settings";
 import type { Provider } from "./provider/provider";
 import type { Cost } from "./relayError";
-
-/** The operator's settings that shape the work itself. */
-export interface Tuning {
-  transcribePieceSeconds: number;
-  transcribeConcurrency: number;
-  summaryChunkChars: number;
-  /** Model calls at once for one document, summary or quiz. */
-  modelConcurrency: number;
-}
 
 /** What one admitted request may use. A service takes this, and knows nothing of HTTP or the database. */
 export interface Work {

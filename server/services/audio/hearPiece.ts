@@ -9,11 +9,25 @@ const RETRY_SECONDS = [0.3, 1.2];
  */
 const PATIENCE_SECONDS = { alone: 2, withOthers: 120 };
 
-/** Transcribes one piece, and tries again after a failure that may pass. */
+/** A call that has stalled looks like one that is slow, so a second is made beside it, and the first answer wins. */
+async function hedged(
+  call: (signal: AbortSignal) => Promise<Heard>,
+  afterMs: number,
+  cancelled: AbortSignal,
+) {
+  const settled = new AbortController();
+  const signal = AbortSignal.any([cancelled, settled.signal]);
+  const due = sleep(afterMs, undefined, { signal });
+  const first = call(signal);
+  const second = due.then(() => call(signal)).catch(() => first);
+  return Promise.race([first, second]).finally(() => settled.abort());
+}
+
+/** Transcribes one piece, and tries again after a stall or a failure that may pass. */
 export async function hearPiece(
   provider: Provider,
   piece: Parameters<Provider["transcribe"]>[0],
-  { alone, signal }: { alone: boolean; signal: AbortSignal },
+  { alone, stallMs, signal }: { alone: boolean; stallMs: number; signal: AbortSignal },
 ): Promise<Heard> {
   const retries = [...RETRY_SECONDS];
   let patience = alone ? PATIENCE_SECONDS.alone : PATIENCE_SECONDS.withOthers;
@@ -26,7 +40,7 @@ export async function hearPiece(
   };
   for (;;) {
     try {
-      return await provider.transcribe(piece, signal);
+      return await hedged((signal) => provider.transcribe(piece, signal), stallMs, signal);
     } catch (error) {
       const seconds = error instanceof RelayError && secondsToWait(error);
       if (!seconds) throw error;

@@ -1,4 +1,3 @@
-import { LIMITS } from "@/contract/limits";
 import type { TranscribeRequest } from "@/contract/requests";
 import type { TimeSpan, Transcript } from "@/contract/results";
 import { inParallel } from "@/server/services/inParallel";
@@ -11,7 +10,9 @@ import { planPieces } from "./planPieces";
 import { cutPiece, extractTrack } from "./track";
 
 /** Pieces still out just before the request's deadline become gaps, so that one stall does not cost the rest. */
-const GIVE_UP_MS = LIMITS.transcribeTimeoutMs - 20_000;
+const GIVE_UP_SHARE = 0.97;
+/** A call that has taken this share of the request's time may have stalled. */
+const STALL_SHARE = 0.25;
 
 const lengthOf = ({ start, end }: TimeSpan) => end - start;
 
@@ -20,13 +21,14 @@ export async function transcribeRecording(
   audioPath: string,
   { language }: TranscribeRequest,
 ): Promise<Transcript> {
+  const timeMs = work.tuning.TRANSCRIBE_TIMEOUT_MS;
   const outOfTime = new AbortController();
-  const timer = setTimeout(() => outOfTime.abort(new RelayError("timeout")), GIVE_UP_MS);
+  const timer = setTimeout(() => outOfTime.abort(new RelayError("timeout")), timeMs * GIVE_UP_SHARE);
   try {
     const track = await extractTrack(audioPath, await work.scratchFolder(), work.signal);
     await work.meter.chargeAudio(track.seconds);
     const { levels, damaged } = await measureLevels(track, work.signal);
-    const spans = planPieces(levels, work.tuning.transcribePieceSeconds)
+    const spans = planPieces(levels, work.tuning.TRANSCRIBE_PIECE_SECONDS)
       .map(({ start, end }) => ({ start, end: Math.min(end, track.seconds) }))
       // If some must wait their turn, let it be the short ones.
       .sort((a, b) => lengthOf(b) - lengthOf(a));
@@ -35,7 +37,7 @@ export async function transcribeRecording(
     const report = () => work.emit({ event: "progress", data: { done, total: spans.length } });
     if (spans.length) report();
     const failures: RelayError[] = [];
-    const pace = { concurrency: work.tuning.transcribeConcurrency, signal: work.signal };
+    const pace = { concurrency: work.tuning.TRANSCRIBE_CONCURRENCY, signal: work.signal };
     const pieces = await inParallel(spans, pace, async (span, cancelled) => {
       const piece: Piece = { ...span };
       const signal = AbortSignal.any([cancelled, outOfTime.signal]);
@@ -44,7 +46,7 @@ export async function transcribeRecording(
         piece.heard = await hearPiece(
           work.provider,
           { path, seconds: lengthOf(span), language },
-          { alone: spans.length === 1, signal },
+          { alone: spans.length === 1, stallMs: timeMs * STALL_SHARE, signal },
         );
       } catch (error) {
         const cause: unknown = outOfTime.signal.reason ?? error;

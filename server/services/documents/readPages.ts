@@ -47,7 +47,7 @@ export async function readPages(
   }
 
   report();
-  const pace = { concurrency: work.tuning.modelConcurrency, signal: work.signal };
+  const pace = { concurrency: work.tuning.MODEL_CONCURRENCY, signal: work.signal };
   const pages = await inParallel(numbers, pace, async (number, signal) => {
     const finished = await readPage(number, signal);
     if (!finished) return [];

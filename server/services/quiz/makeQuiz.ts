@@ -45,7 +45,7 @@ async function askForCards(ask: Ask, batch: QuizRequest): Promise<Quiz["cards"] 
 
 export async function makeQuiz(work: Work, { passages, language }: QuizRequest): Promise<Quiz> {
   // The operator sizes summary chunks to the model's context, so a batch keeps to the same size.
-  const batches = inBatches(passages, work.tuning.summaryChunkChars).map((passages) => ({
+  const batches = inBatches(passages, work.tuning.SUMMARY_CHUNK_CHARS).map((passages) => ({
     passages,
     language,
   }));

@@ -54,7 +54,7 @@ test("a piece whose copy would pass 25 MB is made smaller", async () => {
     ..."-aac_coder fast -b:a 3000k -f adts -".split(" "),
   );
   const work = listeningWork({
-    tuning: { transcribePieceSeconds: 300 },
+    tuning: { TRANSCRIBE_PIECE_SECONDS: 300 },
     hear: async () => ({ text: "Noise.", language: null, segments: null }),
   });
   await transcribeRecording(

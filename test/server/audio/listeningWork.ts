@@ -17,7 +17,7 @@ export function listeningWork({
         return hear(piece, signal);
       },
     },
-    tuning: { ...usual.tuning, transcribePieceSeconds: 20, ...tuning },
+    tuning: { ...usual.tuning, TRANSCRIBE_PIECE_SECONDS: 20, ...tuning },
     ...overrides,
   });
   return { ...work, pieces };

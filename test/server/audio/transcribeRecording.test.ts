@@ -1,7 +1,6 @@
 import assert from "node:assert/strict";
 import { once } from "node:events";
 import { test } from "node:test";
-import { LIMITS } from "@/contract/limits";
 import { pipeFrom, PROCESSES } from "@/server/services/audio/ffmpeg";
 import { transcribeRecording } from "@/server/services/audio/transcribeRecording";
 import { RelayError } from "@/server/services/relayError";
@@ -51,7 +50,7 @@ test("no more pieces are out at once than the setting allows", async () => {
     await met;
     return listen(path).finally(() => out.delete(path));
   };
-  await transcribeRecording(listeningWork({ hear, tuning: { transcribeConcurrency: 2 } }), await minute, {});
+  await transcribeRecording(listeningWork({ hear, tuning: { TRANSCRIBE_CONCURRENCY: 2 } }), await minute, {});
   assert.equal(most, 2);
 });
 
@@ -94,7 +93,31 @@ test("a piece that keeps failing becomes a gap", async () => {
   );
 });
 
-test("a stalled piece becomes a gap before the deadline would lose the rest", async (t) => {
+for (const [name, answers] of [
+  ["a stalled piece is asked for again", 2],
+  ["a piece that was only slow is not given up for the second call", 1],
+]) {
+  test(`${name}, and the other call is ended`, async (t) => {
+    const file = await moment;
+    t.mock.timers.enable({ apis: ["setTimeout"] });
+    const signals = [];
+    const work = listeningWork({
+      tuning: { TRANSCRIBE_TIMEOUT_MS: 100_000 },
+      async hear({ path }, signal) {
+        const call = signals.push(signal);
+        if (call === 1) t.mock.timers.tick(30_000);
+        return call === answers ? listen(path) : once(signal, "abort").then(() => signal.throwIfAborted());
+      },
+    });
+    assert.deepEqual(wordsIn(await transcribeRecording(work, file, {})), range(2));
+    assert.deepEqual(
+      signals.map(({ aborted }) => aborted),
+      [true, true],
+    );
+  });
+}
+
+test("a piece that keeps stalling becomes a gap before the operator's deadline would lose the rest", async (t) => {
   const file = await minute;
   t.mock.timers.enable({ apis: ["setTimeout"] });
   const work = listeningWork({
@@ -104,7 +127,8 @@ test("a stalled piece becomes a gap before the deadline would lose the rest", as
       signal.throwIfAborted();
       return heard;
     },
-    emit: ({ data }) => data.done === 2 && t.mock.timers.tick(LIMITS.transcribeTimeoutMs - 1000),
+    emit: ({ data }) => data.done === 2 && t.mock.timers.tick(99_000),
+    tuning: { TRANSCRIBE_TIMEOUT_MS: 100_000 },
   });
   assertOneGapOverMissingWords(await transcribeRecording(work, file, {}));
 });
@@ -150,7 +174,7 @@ test("cancelling stops the calls in flight and starts no more", async () => {
   const reason = new Error("The student left");
   const work = listeningWork({
     signal: cancel.signal,
-    tuning: { transcribeConcurrency: 1 },
+    tuning: { TRANSCRIBE_CONCURRENCY: 1 },
     async hear(_piece, signal) {
       cancel.abort(reason);
       throw signal.reason;

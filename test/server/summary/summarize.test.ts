@@ -16,7 +16,7 @@ const THREE_HOURS = lecture(6000);
 const materialOf = ({ messages }) => messages[0].text;
 const notesOn = (prompt) => `- Notes from ${/Fact \d+/.exec(materialOf(prompt))}.`;
 const withChunksOf = (summaryChunkChars, provider) =>
-  fakeWork({ provider, tuning: { ...fakeWork().tuning, summaryChunkChars } });
+  fakeWork({ provider, tuning: { ...fakeWork().tuning, SUMMARY_CHUNK_CHARS: summaryChunkChars } });
 
 test("a transcript that fits takes one streamed call, in the style and language asked for", async () => {
   for (const [style, length] of Object.entries({

@@ -3,6 +3,7 @@ import { mkdtemp } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import type { StreamEvent } from "@/contract/events";
+import { relaySchema } from "@/server/config/settings";
 import type { Prompt, Provider } from "@/server/services/provider/provider";
 import type { Work } from "@/server/services/work";
 
@@ -17,12 +18,7 @@ export function fakeWork(overrides: Partial<Work> = {}): Work & { events: Stream
   let folder: Promise<string> | undefined;
   return {
     provider: scriptedProvider("An answer."),
-    tuning: {
-      transcribePieceSeconds: 300,
-      transcribeConcurrency: 8,
-      summaryChunkChars: 60_000,
-      modelConcurrency: 8,
-    },
+    tuning: relaySchema.parse({ MODEL_CONCURRENCY: 8 }),
     signal: new AbortController().signal,
     scratchFolder: () => (folder ??= mkdtemp(path.join(scratchRoot, "work-"))),
     meter: { charge: async () => true, keep() {}, refund: async () => {}, chargeAudio: async () => {} },
