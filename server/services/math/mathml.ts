@@ -1,19 +1,6 @@
 import { type MmlNode, TextNode } from "@mathjax/src/js/core/MmlTree/MmlNode.js";
+import { MATHML_ATTRIBUTES, MATHML_ELEMENTS } from "@/contract/mathml";
 import { allowed, element, escapeXml } from "./xml";
-
-// prettier-ignore
-const ELEMENTS = new Set([
-  "mi", "mn", "mo", "mtext", "mspace", "mfrac", "msqrt", "mroot", "mstyle", "mpadded", "mphantom", "menclose",
-  "msub", "msup", "msubsup", "munder", "mover", "munderover", "mmultiscripts", "mprescripts", "none",
-  "mtable", "mtr", "mtd",
-]);
-
-// prettier-ignore
-const ATTRIBUTES = new Set([
-  "mathvariant", "displaystyle", "scriptlevel", "linethickness", "notation", "accent", "accentunder",
-  "stretchy", "fence", "symmetric", "largeop", "movablelimits", "minsize", "maxsize", "lspace", "rspace",
-  "width", "height", "depth", "columnalign", "columnspacing", "columnlines", "rowspacing", "rowlines", "frame",
-]);
 
 export const EMPTY_ROW = element("mrow", {});
 
@@ -28,8 +15,12 @@ export function writeMathml(node: MmlNode, rewrite?: Rewrite): string {
   if (rewritten !== undefined) return rewritten;
   if (node.kind === "math")
     return element("math", { xmlns: "http://www.w3.org/1998/Math/MathML" }, children.join(""));
-  if (ELEMENTS.has(node.kind))
-    return element(node.kind, allowed(node.attributes.getAllAttributes(), ATTRIBUTES), children.join(""));
+  if (MATHML_ELEMENTS.has(node.kind))
+    return element(
+      node.kind,
+      allowed(node.attributes.getAllAttributes(), MATHML_ATTRIBUTES),
+      children.join(""),
+    );
   const filled = children.filter((child) => child !== EMPTY_ROW);
   // Elements such as msqrt and mtd take any number of children, and need no row round them.
   const implied = node.isInferred && node.parent.arity < 0 && node.parent.kind !== "TeXAtom";
