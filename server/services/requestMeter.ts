@@ -4,7 +4,7 @@ import type { Quota } from "@/server/models/counter";
 import type { RelayParts } from "@/server/relay";
 import { BusyError } from "./busy";
 import { type Caller, DAY_MS, type Quotas, quotasFor, utcDay } from "./quotas";
-import type { RelayError } from "./relayError";
+import type { Cost, RelayError } from "./relayError";
 import type { Meter } from "./work";
 
 /** One request's charges. All of them belong to the day on which it arrived. */

@@ -24,7 +24,8 @@ export async function inWorker<Name extends keyof Tasks>(
 ): Promise<ResultOf<Name>> {
   signal.throwIfAborted();
   const task = workers().exec(name, params).timeout(TIME_LIMIT_MS);
-  const cancel = () => task.cancel();
+  // Node takes a rejected promise that a listener returns for an uncaught exception.
+  const cancel = () => void task.cancel();
   signal.addEventListener("abort", cancel);
   let outcome: Outcome<ResultOf<Name>>;
   try {
