@@ -8,8 +8,8 @@ import { paragraph } from "@/test/fakes/relay";
 import { launch, relaunch, settled } from "@/test/support/launch";
 import { audioOf, recordingsOf, transcribed } from "@/test/support/lectures";
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+jest.useFakeTimers();
+afterEach(() => jest.clearAllTimers());
 
 async function imported(app, name = "Week 3.MP3", content = "sound") {
   app.device.documents.pick.mockResolvedValueOnce({ uri: app.storage.offer(content), name });

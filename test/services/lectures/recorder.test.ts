@@ -5,8 +5,8 @@ import { audioOf, launchRecording, recordingsOf } from "@/test/support/lectures"
 const MB = 1024 * 1024;
 const SILENCE = "The microphone is giving only silence. It may be muted, or in use by a call.";
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+jest.useFakeTimers();
+afterEach(() => jest.clearAllTimers());
 
 async function expectWhole(app) {
   const [recording] = await recordingsOf(app);

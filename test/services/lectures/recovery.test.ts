@@ -6,8 +6,8 @@ import { audioOf, launchRecording, recordingsOf } from "@/test/support/lectures"
 
 const OFFLINE = { conditions: { online: false } };
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+jest.useFakeTimers();
+afterEach(() => jest.clearAllTimers());
 
 test("after a kill, the audio that reached the disk is recovered, announced and sent", async () => {
   const app = await launchRecording();
