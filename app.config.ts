@@ -1,6 +1,6 @@
 import "tsx/cjs";
 import type { ExpoConfig } from "expo/config";
-import { existsSync, readFileSync } from "node:fs";
+import { readFileSync } from "node:fs";
 import path from "node:path";
 import { LANGUAGES, type Language } from "./contract/languages";
 import type { Locale } from "./locales";
@@ -12,11 +12,7 @@ import { requireAddresses } from "./utils/addresses";
 const { light, dark } = PALETTES;
 
 function promptsIn(language: Language): Locale["permissions"] {
-  return [`${language}.json`, "parts/settings.json"]
-    .map((name) => path.join(__dirname, "locales", name))
-    .filter((file) => existsSync(file))
-    .map((file) => JSON.parse(readFileSync(file, "utf8")).permissions)
-    .find(Boolean);
+  return JSON.parse(readFileSync(path.join(__dirname, "locales", "en.json"), "utf8")).permissions;
 }
 
 /** Expo puts these between quotation marks, and escapes nothing. */
