@@ -20,6 +20,7 @@ export function usePlayer(
   const services = useServices();
   const reader = useReader();
   const [player] = useState(() => new Player(services, id));
+  useEffect(() => void player.recall(), [player]);
   useFocusEffect(useCallback(() => () => player.close(), [player]));
 
   const followed = useRef<typeof place>(undefined);

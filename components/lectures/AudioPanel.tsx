@@ -6,7 +6,7 @@ import { useRecorder } from "@/hooks/useRecorder";
 import { useWords } from "@/hooks/useWords";
 import type { Player } from "@/services/lectures/player";
 import type { Recording } from "@/utils/records/recording";
-import { clockText, durationText } from "@/utils/wording";
+import { interruptionText } from "@/utils/interruptionText";
 import { PlayerCard } from "./PlayerCard";
 import { RecorderCard } from "./RecorderCard";
 
@@ -32,9 +32,7 @@ export function AudioPanel({ recording, player }: { recording: Recording; player
       </Banner>
     );
   }
-  const missed = interruptions.map(({ at, seconds }) =>
-    t("recordings.interruption", { time: clockText(t, at), length: durationText(t, Math.max(seconds, 1)) }),
-  );
+  const missed = interruptions.map((interruption) => interruptionText(t, interruption));
   return (
     <>
       {audioRemoved ? (

@@ -36,13 +36,22 @@ export class Player {
       this.sounding = false;
       this.sound?.pause();
     },
-    dismiss: () => this.state.setState({ playing: false }),
+    dismiss: () => {
+      this.state.setState({ playing: false });
+      this.remember();
+    },
   };
 
   constructor(
     private readonly core: Core,
     private readonly id: string,
   ) {}
+
+  /** Goes to where the student last stopped listening, unless something has moved it already. */
+  async recall(): Promise<void> {
+    const { playedSec } = await this.core.library.memos.get(this.id);
+    if (playedSec && this.state.getState() === this.state.getInitialState()) this.seek(playedSec);
+  }
 
   play(fromSec?: number): void {
     if (fromSec !== undefined) this.seek(fromSec);
@@ -57,6 +66,7 @@ export class Player {
   seek(seconds: number): void {
     this.target = Math.max(0, seconds);
     this.state.setState({ positionSec: this.target });
+    this.remember();
     this.sync();
   }
 
@@ -72,6 +82,13 @@ export class Player {
       this.sound?.release();
       this.sound = undefined;
     });
+  }
+
+  /** A place that cannot be saved is not worth a message. */
+  private remember(): void {
+    void Promise.allSettled([
+      this.core.library.memos.set(this.id, { playedSec: this.state.getState().positionSec }),
+    ]);
   }
 
   /** Brings the sound into line with what has been asked for. */

@@ -5,7 +5,11 @@ import { failAs } from "@/utils/failure";
 import { deserialize, serialize } from "@/utils/records/format";
 import { placeSchema } from "@/utils/sections";
 
-const memoSchema = z.object({ place: placeSchema.optional(), draft: z.string().optional() });
+const memoSchema = z.object({
+  place: placeSchema.optional(),
+  playedSec: z.number().optional(),
+  draft: z.string().optional(),
+});
 export type Memo = z.infer<typeof memoSchema>;
 
 /** Holds the draft of a chat that has no message yet. */
@@ -30,7 +34,7 @@ export class Memos {
     return this.inTurn(async () => {
       const memo = { ...(await this.read(id)), ...change };
       if (!this.exists(id) && id !== NEW_CHAT) return;
-      if (memo.place || memo.draft) await this.keyValue.setItem(memoKey(id), serialize(memo));
+      if (Object.values(memo).some(Boolean)) await this.keyValue.setItem(memoKey(id), serialize(memo));
       else await this.keyValue.multiRemove([memoKey(id)]);
     }).catch(failAs("save_failed"));
   }

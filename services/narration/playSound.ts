@@ -4,7 +4,7 @@ import type { Performer } from "./narrator";
 
 /** Plays a short audio file in the narrator's turn, safely during a recording. `ended` is true if it played to its end. */
 export function playSound(
-  { device, narrator }: Pick<Core, "device" | "narrator">,
+  { device, narrator, notices, t }: Core,
   path: string,
 ): { ended: Promise<boolean>; stop(): void } {
   let sound: Sound | undefined;
@@ -29,9 +29,14 @@ export function playSound(
     },
   };
   const stop = () => narrator.end(performer);
+  const fail = () => {
+    stop();
+    notices.warn(t("player.failed"));
+  };
   const onStatus = ({ phase }: SoundStatus) => {
     whole = phase === "ended";
-    if (phase !== "playing") stop();
+    if (phase === "failed") fail();
+    else if (phase !== "playing") stop();
   };
 
   narrator.begin(performer, { asked: true });
@@ -42,6 +47,6 @@ export function playSound(
       sound = opened;
       if (turn === "sounding") sound.play();
     })
-    .catch(stop);
+    .catch(fail);
   return { ended, stop };
 }
