@@ -1,8 +1,8 @@
 import type { Phrase } from "@/contract/blocks";
-import { plainText } from "@/contract/plainText";
 import type { Core } from "@/services/core";
 import { startOf, type Section } from "@/utils/sections";
 import type { Reader } from "./reader";
+import { scriptAt } from "./script";
 
 interface Watch {
   /** Who is reading it out, once its first sentence has come. */
@@ -57,7 +57,7 @@ export class Arrivals {
     if (by === "voice") this.reader.play(startOf(section.id), { asked: false });
     // The student was listening to the text that this one replaces.
     else if (playing && place?.section === section.id) this.reader.cue(null);
-    if (by === "screenReader") this.core.narrator.announce(firstSentence(section));
+    if (by === "screenReader") this.core.narrator.announce(wording(this.core.t, section, 1)[0] ?? "");
     return { ...watch, by, opening: section.blocks[0]?.sentences[0] };
   }
 
@@ -72,11 +72,17 @@ export class Arrivals {
 
   private finish(section: Section, { by }: Watch): void {
     if (by !== "screenReader" || !this.attended) return;
-    const rest = [plainText(section.blocks).slice(firstSentence(section).length), ...section.notes]
-      .join("\n")
-      .trim();
+    const rest = [...wording(this.core.t, section).slice(1), ...section.notes].join("\n");
     if (rest) this.core.narrator.announce(rest);
   }
 }
 
-const firstSentence = ({ blocks }: Section) => blocks[0]?.sentences[0]?.text ?? "";
+/** What the voice would say at each sentence of the first `blockCount` blocks. */
+const wording = (t: Core["t"], section: Section, blockCount?: number) =>
+  section.blocks.slice(0, blockCount).flatMap(({ sentences }, block) =>
+    sentences.map((_, sentence) =>
+      scriptAt(t, { ...section, warnings: [] }, { section: section.id, block, sentence })
+        .map(({ text }) => text)
+        .join(" "),
+    ),
+  );

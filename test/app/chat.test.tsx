@@ -98,7 +98,7 @@ test("streaming moves no focus, replaces no paragraph and makes few announcement
     "Answering…",
     "Plants use light.",
     "Answer ready",
-    "They make sugar.\n\nOxygen is left over.",
+    "They make sugar.\nOxygen is left over.",
   ]);
 });
 

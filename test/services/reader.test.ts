@@ -163,7 +163,7 @@ describe("arriving text", () => {
     app.reader.show([section({ phase: "growing" })]);
     expect(app.screenReader.announced).toEqual(["Cells"]);
     app.reader.show([section()]);
-    expect(app.screenReader.announced).toEqual(["Cells", "One. Two.\n\nThree.\n\nEnergy\n\nFour."]);
+    expect(app.screenReader.announced).toEqual(["Cells", ALL.slice(1).join("\n")]);
     expect(app.speaker.spoken).toEqual([]);
   });
 
