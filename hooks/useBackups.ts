@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { useServices } from "@/context/services";
-import { Backups, clearLeftovers } from "@/services/backup/backups";
+import { Backups } from "@/services/backup/backups";
 
 /** A screen's Back Up and Restore. Leaving the screen cancels the one that is running. */
 export function useBackups(onRestored: () => void): Backups {
@@ -8,7 +8,6 @@ export function useBackups(onRestored: () => void): Backups {
   const [backups] = useState(() => new Backups(services));
   const restored = useEffectEvent(onRestored);
   useEffect(() => {
-    void services.notices.attempt(clearLeftovers(services));
     const unsubscribe = backups.state.subscribe(({ outcome }, { running }) => {
       if (running?.task === "restore" && outcome?.tone === "success") restored();
     });
@@ -16,6 +15,6 @@ export function useBackups(onRestored: () => void): Backups {
       unsubscribe();
       backups.cancel();
     };
-  }, [services, backups]);
+  }, [backups]);
   return backups;
 }

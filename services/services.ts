@@ -1,3 +1,4 @@
+import { clearLeftovers } from "./backup/backups";
 import { openCore, type Core } from "./core";
 import type { Device } from "./device/device";
 import { clearExportsOnDelete } from "./export/exportFolder";
@@ -43,6 +44,7 @@ export async function openServices(device: Device): Promise<Services> {
     const count = await core.library.adoptStrays();
     if (count > 0) core.notices.confirm(core.t("items.adopted", { count }));
     await lectures.recover();
+    await clearLeftovers(core);
   }
 
   return {

@@ -40,10 +40,10 @@ interface ControlProps extends PressProps {
 }
 
 /** VoiceOver has no tab role: it calls a button inside a tab bar a tab. */
-const SPECIAL_ROLES: Record<string, Pick<ViewProps, "accessibilityRole"> | undefined> = {
-  text: { accessibilityRole: "text" },
-  tab: Platform.select({ ios: { accessibilityRole: "button" } }),
-};
+function roleProps(role: NonNullable<ControlProps["role"]>): Pick<ViewProps, "role" | "accessibilityRole"> {
+  if (role === "text") return { accessibilityRole: role };
+  return { role: role === "tab" && Platform.OS === "ios" ? "button" : role };
+}
 
 /** The one pressable in the app. It requires a label and a hint, and no style can make it smaller than 48 pt. */
 export function Control(props: ControlProps) {
@@ -79,7 +79,7 @@ export function Control(props: ControlProps) {
   return (
     <Pressable
       ref={view}
-      {...(SPECIAL_ROLES[role] ?? { role })}
+      {...roleProps(role)}
       {...(role === "tab" ? { "aria-selected": chosen } : { "aria-checked": chosen })}
       aria-label={label}
       aria-disabled={unavailable !== undefined}

@@ -41,7 +41,7 @@ export class JobQueue {
   readonly unsaved = createStore<Record<string, Failure | undefined>>(() => ({}));
   readonly events = createNanoEvents<{ ended(record: ItemRecord, job: Job, failure?: Failure): void }>();
   private readonly tasks = new Map<string, Task>();
-  private handlers?: Partial<Record<Job["type"], JobHandler>>;
+  private handlers?: Record<Job["type"], JobHandler>;
 
   constructor(private readonly around: Surroundings) {
     around.library.events.on("saved", (item) => this.follow(item, item));
@@ -53,7 +53,7 @@ export class JobQueue {
   }
 
   /** Starts running jobs, beginning with those that the last launch left. */
-  async start(handlers: Partial<Record<Job["type"], JobHandler>>): Promise<void> {
+  async start(handlers: Record<Job["type"], JobHandler>): Promise<void> {
     this.handlers = handlers;
     const { library } = this.around;
     const unfinished = library.catalog.all().filter((entry) => entry.unfinished);
@@ -96,7 +96,7 @@ export class JobQueue {
     const running = [...this.tasks.values()].filter((task) => task.controller);
     for (const task of this.tasks.values()) {
       const handler = this.handlers[task.job.type];
-      if (!handler || task.controller || task.timer || (task.backgrounded && !foreground)) continue;
+      if (task.controller || task.timer || (task.backgrounded && !foreground)) continue;
       if (running.filter(({ job }) => job.type === task.job.type).length >= handler.atOnce) continue;
       running.push(task);
       task.controller = new AbortController();
@@ -163,7 +163,7 @@ export class JobQueue {
     const [saved] = await Promise.allSettled([
       this.save(task, async (item, folder) => {
         item.jobs = item.jobs.map((job) => (liveKey(item, job) === task.key ? { ...job, failure } : job));
-        await this.handlers?.[type]?.keep?.(subject, partial)(item, folder);
+        await this.handlers?.[type].keep?.(subject, partial)(item, folder);
       }),
     ]);
     if (saved.status === "fulfilled") return this.events.emit("ended", saved.value, task.job, failure);
