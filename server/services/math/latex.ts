@@ -32,6 +32,8 @@ const THOUSANDS = /(?<![\d,.([]|\\\{)\d{1,3}(?:,\d{3})+(?!\d|,\d)|\d{1,3}(?:,0\d
 const DEGREES = /\^\s*(?:\\circ(?![a-z])|\{\s*\\circ\s*\})/g;
 /** After a number, a bare % is not meant to start a comment. */
 const PERCENT = /(?<=\d(?: |\\,)?)%/g;
+/** A worksheet's blank to fill in. As it stands, it breaks the formula or is spoken as a bar over it. */
+const BLANK = /(?:\\?_){2,}|\\underline\{(?:\\(?:hspace|phantom)\{[^{}]*\}|\\q?quad|\\[ ,;]|[ ~])*\}/g;
 /** Word processors write a variable as Unicode's mathematical italic. */
 const ITALIC_LETTER = /(?<!\\[A-Za-z]+)[\u{1d434}-\u{1d467}ℎ]/gu;
 
@@ -61,6 +63,7 @@ function freshDocument() {
 function tidy(latex: string): string {
   const tidied = latex
     .replace(ITALIC_LETTER, (letter) => letter.normalize("NFKC"))
+    .replace(BLANK, "{?}")
     .replace(DEGREES, "°")
     .replace(PERCENT, "\\%")
     .replace(THOUSANDS, (number) => number.replaceAll(",", "{,}"));

@@ -36,8 +36,13 @@ export const MACROS = {
   bm: [raw`\boldsymbol{#1}`, 1],
   abs: [raw`\left|#1\right|`, 1],
   norm: [raw`\left\|#1\right\|`, 1],
+  ...Object.fromEntries([..."NZQRC"].map((set) => [set, raw`\mathbb{${set}}`])),
+  dd: "d",
+  dv: [raw`\frac{d #1}{d #2}`, 2],
+  pdv: [raw`\frac{\partial #1}{\partial #2}`, 2],
   coloneqq: raw`\mathrel{:=}`,
   si: [raw`\mathrm{#1}`, 1],
+  unit: [raw`\mathrm{#1}`, 1],
   SI: [raw`#1\,\mathrm{#2}`, 2],
 };
 

@@ -1,4 +1,4 @@
-const OPENERS = ["<think>", "<thinking>", "<thought>", "<reasoning>"];
+const OPENERS = ["<think>", "<thinking>", "<thought>", "<reasoning>", "[THINK]", "◁think▷"];
 
 /**
  * Drops the thinking that some models write before their answer, however the stream is cut. Once the answer has
@@ -23,7 +23,7 @@ export class ThinkingFilter {
       this.held = this.held.trimStart();
       const opener = OPENERS.find((tag) => this.held.startsWith(tag));
       if (!opener) return OPENERS.some((tag) => tag.startsWith(this.held)) ? "" : this.end();
-      this.closer = `</${opener.slice(1)}`;
+      this.closer = opener.replace(/^./, "$&/");
     }
   }
 

@@ -63,7 +63,10 @@ async function ask(settings: ProviderSettings, text: string, jpeg?: Buffer) {
 }
 
 const question: Trial = async (settings) => {
-  const { truncated } = await ask(settings, "What is two plus three? Answer in one sentence.");
+  const { answer, truncated } = await ask(settings, "What is two plus three? Answer in one sentence.");
+  // The chat template opened the tag, so the thinking cannot be told from an answer until it has been spoken.
+  if (answer.includes("</think>"))
+    return "The model's thinking would be read aloud. Turn on the server's reasoning parser.";
   return truncated ? "A one-sentence answer was cut off. Raise AI_MAX_TOKENS." : undefined;
 };
 

@@ -37,7 +37,7 @@ const BY_LANGUAGE = new Map(
 
 /** These end a sentence unless a number follows. */
 const BEFORE_A_NUMBER = words(
-  "no nr fig figs eq eqs ch chap sec vol pp ex art ca abb kap pág pag cap str rys obr ok рис стр гл jan feb mar apr aug sep sept oct nov dec",
+  "al no nr fig figs eq eqs ch chap sec vol pp ex art ca abb kap pág pag cap str rys obr ok рис стр гл jan feb mar apr aug sep sept oct nov dec",
 );
 
 export function isAbbreviation(word: string, language: string): boolean {

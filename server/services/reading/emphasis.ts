@@ -10,6 +10,8 @@ const IMAGE = /!\[([^[\]]{0,600})\]\([^()]{0,600}\)/g;
 /** Only what leads to an address, since `rows[i](x)` is code. */
 const LINK =
   /\[([^[\]]{1,600})\]\(((?:https?:|mailto:|www\.|[#/])(?:[^\s()]|\([^\s()]{0,99}\)){0,600})(?: "[^"]{0,99}")?\)/g;
+const FOOTNOTE = /\[\^(?=[1-9]\d?\])/g;
+const ALERT = /^\[!(NOTE|TIP|IMPORTANT|WARNING|CAUTION)\]/;
 const ADDRESS = /<(https?:\/\/[^\s<>]{1,600})>|https?:\/\/[^\s*<>]{0,600}[^\s*<>_~.,)]/g;
 
 /** CommonMark leaves `**Note:**text` alone, and the rule for products below would leave `**P**ower`. */
@@ -32,6 +34,8 @@ function linkText(_: string, text: string, address: string): string {
 export function withoutEmphasis(text: string): string {
   if (!/[*_~[<]/.test(text)) return text;
   const guarded = text
+    .replace(ALERT, "$1:")
+    .replace(FOOTNOTE, "[")
     .replace(IMAGE, "$1")
     .replace(LINK, linkText)
     .replace(ADDRESS, (whole, bracketed?: string) => literal(bracketed ?? whole))

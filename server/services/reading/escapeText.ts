@@ -1,7 +1,7 @@
 import { SPOKEN_SIGN } from "./marks";
 
 const MARKUP = /[\\`*_~[&|$#]|<(?=[a-z/]{2}|[a-z]>)/g;
-const LINE_MARKER = /^([^\S\r\n]*)([-+=•◦▪])/gm;
+const LINE_MARKER = /^([^\S\r\n]*)([-+=•◦▪・])/gm;
 
 const entity = (sign: string) => `&#${sign.charCodeAt(0)};`;
 
@@ -15,5 +15,5 @@ export const escapeMarkup = (text: string): string =>
 /** Markdown that is read as exactly `text`, white space aside. */
 export const escapeText = (text: string): string =>
   escapeMarkup(text)
-    .replace(/\\?([<>=])/g, (_, sign: string) => entity(sign))
+    .replace(/\\?([<>=^])/g, (_, sign: string) => entity(sign))
     .replace(SPOKEN_SIGN, entity);

@@ -11,7 +11,7 @@ export const SENTENCE_BREAK = "\uFDEE";
 export const AS_WRITTEN = "\uFDED";
 
 /** Each has a mark as its twin, which no later step takes for markup, math or the end of a sentence. */
-const TWINNED = "*_~[]<>|#.!?= ";
+const TWINNED = "*_~[]<>|#.!?=^ ";
 
 /** Signs that voices skip or misread, beyond `<` and `>`. */
 export const SKIPPED_SIGNS = "±\\u2200-\\u22FF⩽⩾";
@@ -22,7 +22,7 @@ export const SPOKEN_SIGN = new RegExp(`[${SKIPPED_SIGNS}${ARROWS}${SUPERSCRIPTS}
 /** Text that comes out of `unmark` exactly as it is. */
 export const literal = (text: string) =>
   text
-    .replace(/[*_~[\]<>|#.!?= ]/g, (sign) => String.fromCharCode(FIRST_MARK + TWINNED.indexOf(sign)))
+    .replace(/[*_~[\]<>|#.!?=^ ]/g, (sign) => String.fromCharCode(FIRST_MARK + TWINNED.indexOf(sign)))
     .replace(SPOKEN_SIGN, `${AS_WRITTEN}$&`);
 
 const MARK = new RegExp(`[${MARKS}]`, "g");

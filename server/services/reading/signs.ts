@@ -10,7 +10,8 @@ const TYPED_SIGNS: Record<string, string> = { "<=": "≤", ">=": "≥", "!=": "�
 const WORD_PART = raw`[\p{sc=Latin}\p{sc=Greek}\d_'’${MARKS}]`;
 /** A number or a lone letter. */
 const VALUE = raw`(?<!${WORD_PART}|\d[.,])(?:\d{1,20}(?:[.,]\d{1,20}){0,6}[a-zα-ω]?|[A-Za-zα-ω])`;
-const TERM = raw`${VALUE}[${SUPERSCRIPTS}]{0,8}(?!${WORD_PART}|[.,]\d|<su)`;
+const TYPED_POWER = raw`\^(?:-?(?:\d{1,6}(?:\.\d{1,6})?|[a-z])|\([-+/\da-z. ]{1,20}\)|\{[-+/\da-z. ]{1,20}\})`;
+const TERM = raw`${VALUE}(?:${TYPED_POWER}|[${SUPERSCRIPTS}]{0,8})(?!${WORD_PART}|[.,]\d|<su)`;
 /** Set off by spaces or beside a number. `List<String>`, `a<b`, `->` and `<<` are not. */
 const COMPARISON = [
   raw`(?<!\S)(?:[<>]=?|!=)(?!\S)`,
@@ -32,7 +33,7 @@ const EXPRESSION = new RegExp(
   "gu",
 );
 /** Voices manage x² and x³, and ¹ is mostly a footnote. */
-const NEEDS_WORDS = new RegExp(`[<>${SKIPPED_SIGNS}${ARROWS}⁰⁴-⁹⁺⁻ⁿ]|!=|[¹²³]{2}`);
+const NEEDS_WORDS = new RegExp(`[<>^${SKIPPED_SIGNS}${ARROWS}⁰⁴-⁹⁺⁻ⁿ]|!=|[¹²³]{2}`);
 
 const translate = (text: string, from: string, to: string) =>
   [...text].map((char) => to.charAt(from.indexOf(char))).join("");
@@ -47,6 +48,7 @@ const withUnicodeScripts = (text: string) =>
 
 const latexOf = (expression: string) =>
   expression
+    .replace(/\^(?:\((.*?)\)|(-?[\w.]+))/g, "^{$1$2}")
     .replace(/<su([bp])>(.*?)<\/su.>/g, (_, kind: string, script: string) => {
       const content = /^\p{L}{3,}$/u.test(script) ? raw`\text{${script}}` : script;
       return `${kind === "p" ? "^" : "_"}{${content}}`;

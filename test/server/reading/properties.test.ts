@@ -21,7 +21,7 @@ const scrap = fc.constantFrom(
   "[", "](https://a.example)", "![", "(", ")", "<", ">", "!", "−", "≤", "→", "⁻", "&amp;", "&#42;", "&", "😀", "สวัสดีครับ ", "мир",
   "<say>", "</say>", "<warning>", "glare</warning>", '<lang code="fr">', "</lang>", "<figure>", "</figure>",
   "<caption>", "</caption>", '<cite passage="1">', "</cite>", "<br>", "<b>", "</b>", "<sup>", "</sup>", "<table>",
-  "<tr>", "<td>", "<td rowspan=2>", "</td>", "</table>", "<ol>", "<li>", "<p>",
+  "<tr>", "<td>", "<td rowspan=2>", "</td>", "</table>", "<ol>", "<li>", "<p>", "<|im_end|>", "\\textbf{", "[^1]", "ii. ", "・",
 );
 const soup = fc.string({ unit: scrap, maxLength: 40, size: "max" });
 const options = fc.record({

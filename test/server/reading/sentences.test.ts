@@ -13,7 +13,7 @@ const SAMPLES = {
   da: "Tag f.eks. Danmark.|Det er 3. maj.",
   de: "Am 3. Oktober ist z. B. Feiertag.|Die Antwort ist 12.|Das gilt bzw. Galt immer.",
   el: "Τι κάνεις;|Είμαι καλά.",
-  en: 'Dr. Lee got 3.14, e.g. Pi.|See Fig. 2 on p. 4.|"Why?" she asked.|J. K. Rowling said "No."|So 5! = 120.|mRNA is short.',
+  en: 'Dr. Lee got 3.14, e.g. Pi.|See Fig. 2 on p. 4.|"Why?" she asked.|J. K. Rowling said "No."|So 5! = 120.|mRNA is short.|Ng et al. (2020) agree.',
   es: "La Sra. Gómez llegó.|¿Cómo está?|¡Bien!",
   fa: "حال شما چطور است؟|من خوبم.",
   fi: "Ota esim. Suomi.|Se on maa.",

@@ -25,6 +25,7 @@ const UNCHANGED = [
   "The <p> tag and the <b> tag.",
   "See https://example.org/_a_/b_c_ for Q&A.",
   "#1 is C# and takes ~5 or ~6 days on 3 m².",
+  "Match ^a, [^0-9] or mask^flags, and smile ^_^.",
   "E. coli is -5 on a 1-10 scale.",
 ];
 
@@ -52,6 +53,24 @@ const CLEANED = [
   [
     "It was a −5 degree night, with age ≤ 4.",
     "It was a negative 5 degree night, with age is less than or equal to 4.",
+  ],
+  [
+    "So 3^2 = 9, 10^-3 and 2^(n+1).",
+    "So 3 squared equals 9, 10 to the negative 3 power and 2 raised to the n plus 1 power.",
+  ],
+  ["Type `x^2`.", "Type x^2."],
+  ["> [!TIP]\n> It is brief[^1].", "TIP: It is brief[1]."],
+  ["i. one\nii. two\n・三", "i. one\nii. two\n三"],
+  ["<answer>It is <|begin_of_box|>42<|end_of_box|>.</answer><|im_end|>", "It is 42."],
+  [raw`A \textbf{bold} word.`, "A bold word."],
+  [raw`Let $x \in \R$.`, "Let x is a member of the real numbers."],
+  [
+    raw`Do $3 + ___$ and $4 + \underline{\hspace{1cm}}$.`,
+    "Do 3 plus question mark and 4 plus question mark.",
+  ],
+  [
+    "An open $$x^2\n\nThen come some words.\n\n$$y^2$$",
+    "An open x squared\n\nThen come some words.\n\ny squared",
   ],
   ["> 5", "is greater than 5"],
   ["The $n$th of 5$\\times$3.", "The nth of 5 times 3."],
@@ -84,6 +103,30 @@ test("a formula on its own line is a block, in any usual delimiter", async () =>
     const { blocks, text } = await read(`Before:\n${written}\nAfter.`);
     assert.equal(text, "Before:\n\nx squared\n\nAfter.", written);
     assert.equal(blocks[1].type, "formula", written);
+  }
+});
+
+test("blank lines inside a formula do not end it", async () => {
+  const lines = [raw`\begin{aligned} x &= 1 \\`, raw`y &= 2 \text{ for all time}`, raw`\end{aligned}`];
+  for (const [opener, closer] of [
+    ["$$", "$$"],
+    ["\\[", "\\]"],
+    ["", ""],
+  ]) {
+    const spoken = async (gap) => (await read(`${opener}\n${lines.join(gap)}\n${closer}\nSo x = 1.`)).text;
+    assert.equal(await spoken("\n\n"), await spoken("\n"));
+  }
+});
+
+test("a formula finds its words past any script's punctuation, and in brackets", async () => {
+  for (const [language, written, text] of [
+    ["zh-Hans", raw`结果是\(x^2\)。<say>x的平方</say>`, "结果是x的平方。"],
+    ["ja", raw`式は\(a^2\)（<say>aの二乗</say>）です。`, "式はaの二乗です。"],
+    ["ar", raw`لدينا \(x^2\)،<say>س تربيع</say> هنا.`, "لدينا س تربيع، هنا."],
+    ["pl", raw`Ile to \(2^3\)? <say>dwa do trzeciej</say>`, "Ile to dwa do trzeciej?"],
+    ["en", raw`Take \(x^2\) (<say>its square</say>) now.`, "Take x squared now."],
+  ]) {
+    assert.equal((await read([...written], { language })).text, text);
   }
 });
 

@@ -28,10 +28,11 @@ describe("help for the operator", () => {
     assert.ok(rig.ai.calls.at(-1).file.size > 1000);
   });
 
-  it("notices a model that cannot see, and a token cap that is ignored", async () => {
-    rig.ai.writer = says("I see no picture here. ".repeat(10));
+  it("notices a model that cannot see or that thinks aloud, and a token cap that is ignored", async () => {
+    rig.ai.writer = says("Hmm.</think>", "I see no picture here. ".repeat(10));
     const found = await changes();
-    assert.deepEqual(Object.keys(found), ["Token limit", "Pictures"]);
+    assert.deepEqual(Object.keys(found), ["Questions", "Token limit", "Pictures"]);
+    assert.match(found.Questions, /reasoning parser/);
     assert.match(found["Token limit"], /AI_MAX_TOKENS_FIELD/);
     assert.match(found.Pictures, /AI_MODEL/);
   });

@@ -115,6 +115,7 @@ describe("a model call", () => {
       [" <think>a </thin> b</think>\n<thinking>c</thinking> Yes.", "Yes."],
       ["Models write <think> first.", "Models write <think> first."],
       ["<warning>glare</warning>", "<warning>glare</warning>"],
+      ["[THINK]a[/THINK]◁think▷b◁/think▷[1] Yes.", "[1] Yes."],
       ["<th", "<th"],
       ["<think>never closed", ""],
     );

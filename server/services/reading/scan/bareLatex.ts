@@ -1,4 +1,5 @@
 import type { Source } from "@/server/services/reading/source";
+import { formulaEnd } from "./formulaEnd";
 
 const MAX_ARGUMENT_CHARS = 200;
 const MAX_ARGUMENTS = 4;
@@ -14,14 +15,14 @@ const COMMANDS = new Set(
   delta epsilon theta lambda mu pi rho sigma tau phi omega Gamma Delta Sigma Phi Omega`.split(/\s+/),
 );
 
-export function environment(source: Source, from: number, limit: number) {
+export function environment(source: Source, from: number) {
   if (!source.has("\\begin{", from)) return undefined;
   const nameStart = from + "\\begin{".length;
   const nameEnd = source.skip(/[A-Za-z*]/, nameStart, 20);
   const name = source.slice(nameStart, nameEnd);
   if (!ENVIRONMENT.test(name)) return undefined;
   const edge = new RegExp(String.raw`\\(?:begin|end)\{${name.replace("*", "\\*")}\}|\n\n`);
-  const { at, found } = source.find(edge, nameEnd, limit);
+  const { at, found } = formulaEnd(source, edge, nameEnd);
   const length = found.startsWith("\\end") ? at + found.length : at;
   return { length, latex: source.slice(from, length) };
 }
@@ -56,4 +57,13 @@ export function bareCommand(source: Source, from: number) {
     length = end;
   }
   return { length, latex: source.slice(from, length) };
+}
+
+/** Words that the model styled with LaTeX, outside any formula. */
+export function styledText(source: Source) {
+  const start = source.skip(/[a-z]/, 1, 20);
+  if (!/^(?:text(?:bf|it)?|emph)$/.test(source.slice(1, start)) || source.char(start) !== "{")
+    return undefined;
+  const { at, found } = source.find(/[{}\\$\n]/, start + 1, MAX_ARGUMENT_CHARS);
+  return found === "}" ? { length: at + 1, text: source.slice(start + 1, at) } : undefined;
 }

@@ -1,5 +1,5 @@
 import type { Source } from "@/server/services/reading/source";
-import { MAX_FORMULA_CHARS } from "./formulas";
+import { MAX_FORMULA_CHARS } from "./formulaEnd";
 import type { ScanState, Step } from "./tokens";
 
 /** A longer line of code is cut, since a voice refuses very long text. */

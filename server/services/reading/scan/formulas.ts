@@ -1,8 +1,8 @@
 import type { WrittenFormula } from "@/server/services/math/formulaReader";
 import type { Source } from "@/server/services/reading/source";
 import { bareCommand, environment } from "./bareLatex";
+import { formulaEnd, WORDS } from "./formulaEnd";
 
-export const MAX_FORMULA_CHARS = 12_000;
 const MAX_INLINE_CHARS = 4000;
 const MAX_SAID_CHARS = 2000;
 
@@ -21,8 +21,6 @@ const DELIMITERS = [
 ];
 
 const LATEX_SIGN = /[\\^_={}]/;
-/** Two words, or a script that math is not written in. */
-const WORDS = /\p{L}{3},? \p{L}{3}|[^\0-\u052f\u1d00-\u2bff\u{1d400}-\u{1d7ff}\p{Co}]/u;
 const isProse = (text: string) => !LATEX_SIGN.test(text) && WORDS.test(text);
 
 /** How much after an opener that was never closed is LaTeX: up to the first plain word. */
@@ -33,11 +31,9 @@ function delimited(source: Source, from: number): Span | undefined {
   const pair = DELIMITERS.find(({ opener }) => source.has(opener, from));
   if (!pair) return undefined;
   const start = source.skip(/\s/, from + pair.opener.length, 20);
-  const { at, found } = source.find(pair.stop, start, MAX_FORMULA_CHARS);
+  const { at, found } = formulaEnd(source, pair.stop, start);
   const latex = source.slice(start, at);
-  const end = found === "\n\n" ? source.skip(/\s/, at, 20) : at;
-  if (source.has(pair.closer, end))
-    return isProse(latex) ? undefined : { length: end + pair.closer.length, latex };
+  if (found === pair.closer) return isProse(latex) ? undefined : { length: at + found.length, latex };
   const written = unclosedLatex(latex);
   return LATEX_SIGN.test(written) ? { length: start + written.length, latex: written } : undefined;
 }
@@ -78,7 +74,10 @@ const SAID_INSIDE = /<say>(.*?)(?:<\/say>|$)/s;
 /** The sentence's own, though typed inside the delimiters. */
 const CLOSING_PUNCTUATION = /(?<=[^\\.])(?<!\\right ?)[.,;]$/;
 
-export interface FormulaMatch {
+/** Models put the sentence's punctuation before the words, or the words in brackets. */
+const BEFORE_SAID = /[\s*\p{Terminal_Punctuation}]/u;
+
+interface FormulaMatch {
   length: number;
   formula: WrittenFormula;
   /** Punctuation that stood between the formula and its words. */
@@ -93,15 +92,16 @@ function withWords(source: Source, { length, latex }: Span): FormulaMatch {
     latex: written.replace(CLOSING_PUNCTUATION, ""),
     said: inside && cleanSaid(inside),
   };
-  const tag = source.skip(/[\s.,*]/, length, 6);
+  const bracket = source.skip(BEFORE_SAID, length, 6);
+  const tag = source.skip(/[(（]/, bracket, 1);
   if (!source.has("<say>", tag)) return { length, formula, between };
   const start = tag + "<say>".length;
   const { at, found } = source.find(/<\/?say>|\n\n/, start, MAX_SAID_CHARS);
   if (found !== "</say>") return { length, formula, between };
   return {
-    length: at + found.length,
+    length: source.skip(/[)）]/, at + found.length, tag - bracket),
     formula: { ...formula, said: cleanSaid(source.slice(start, at)) },
-    between: between + source.slice(length, tag).trim(),
+    between: between + source.slice(length, bracket).trim(),
   };
 }
 
@@ -111,9 +111,7 @@ export function formulaAt(source: Source, from = 0): FormulaMatch | undefined {
   if (first !== "$" && first !== "\\") return undefined;
   const span =
     delimited(source, from) ??
-    (first === "$"
-      ? dollars(source, from)
-      : (environment(source, from, MAX_FORMULA_CHARS) ?? bareCommand(source, from)));
+    (first === "$" ? dollars(source, from) : (environment(source, from) ?? bareCommand(source, from)));
   const match = span && withWords(source, span);
   return match?.formula.latex ? match : undefined;
 }

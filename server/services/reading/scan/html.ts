@@ -5,7 +5,7 @@ const MAX_INLINE_CHARS = 400;
 const MAX_NESTING = 12;
 
 const INLINE = new Set(["b", "i", "u", "em", "strong", "mark", "small", "span", "code", "a"]);
-const BLOCK = /^(?:p|div|center|blockquote|details|summary|h[1-6]|ul|ol|li|table)$/;
+const BLOCK = /^(?:p|div|center|blockquote|details|summary|answer|h[1-6]|ul|ol|li|table)$/;
 const IN_TABLE = new Set(["thead", "tbody", "tfoot", "colgroup", "col", "tr", "th", "td"]);
 
 /** An element is markup where it starts a line, stands in another or is soon closed. "The <p> tag" is text. */

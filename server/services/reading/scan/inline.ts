@@ -1,6 +1,7 @@
 import { decodeEntities } from "@/server/services/reading/emphasis";
 import { literal } from "@/server/services/reading/marks";
 import type { Source } from "@/server/services/reading/source";
+import { styledText } from "./bareLatex";
 import { formulaAt } from "./formulas";
 import { tagAt } from "./tags";
 import { type ScanState, type Step, textStep } from "./tokens";
@@ -8,6 +9,14 @@ import { type ScanState, type Step, textStep } from "./tokens";
 const SPECIAL = /[\n\\$`<&]/;
 const MAX_CODE_CHARS = 400;
 const MAX_RUN_CHARS = 2000;
+
+/** Self-hosted servers let these slip into an answer. */
+const CONTROL_TOKENS = ["<|begin_of_box|>", "<|end_of_box|>", "<|im_end|>", "<|eot_id|>", "<end_of_turn>"];
+
+function controlToken(source: Source): Step | undefined {
+  const token = CONTROL_TOKENS.find((token) => source.has(token));
+  return token ? { length: token.length, tokens: [] } : undefined;
+}
 
 function codeSpan(source: Source): Step {
   const start = source.skip(/`/, 0, 3);
@@ -39,6 +48,8 @@ function formulaOrEscape(source: Source): Step | undefined {
     };
   }
   if (source.char() === "$") return source.char(1) === "$" ? textStep(2, "$$") : undefined;
+  const styled = styledText(source);
+  if (styled) return textStep(styled.length, styled.text);
   const escaped = source.char(1);
   if (escaped === "\n" && source.previous !== ":") return textStep(1, "");
   if (/[<>]/.test(escaped)) return textStep(2, escaped);
@@ -52,7 +63,7 @@ function special(source: Source, state: ScanState): Step | undefined {
     case "`":
       return codeSpan(source);
     case "<":
-      return tagAt(source, 0, state);
+      return controlToken(source) ?? tagAt(source, 0, state);
     case "&":
       return entity(source);
     default:

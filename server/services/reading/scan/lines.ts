@@ -47,8 +47,13 @@ function listItem(source: Source, at: number): Step | undefined {
     const isBullet = SPACE.test(source.char(at + 1)) && !(first === "+" && /\d/.test(source.char(at + 2)));
     return isBullet ? opens(at + 2, { kind: "item", indent }) : undefined;
   }
+  if (first === "・" && source.char(at + 1) !== first) return opens(at + 1, { kind: "item", indent });
   const start = first === "(" ? at + 1 : at;
-  const end = /[A-Za-z]/.test(source.char(start)) ? start + 1 : source.skip(/\p{Nd}/u, start, 3);
+  const end = Math.max(
+    source.skip(/[A-Za-z]/, start, 1),
+    source.skip(/[ivx]/, start, 4),
+    source.skip(/\p{Nd}/u, start, 3),
+  );
   if (end === start || !/[.)]/.test(source.char(end)) || !/\s/.test(source.char(end + 1))) return undefined;
   // "E. coli", "C. S. Lewis" and "M. Dupont" are names.
   const isName = () =>
