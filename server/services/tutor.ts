@@ -24,7 +24,24 @@ function systemPrompt({ language, material }: ChatRequest): string {
   return parts.join("\n\n");
 }
 
+/**
+ * Some AI servers insist that the student speaks first and that the two sides take turns. The last twenty messages
+ * begin with an answer, and a question that failed has none.
+ */
+function inTurns(messages: ChatRequest["messages"]): ChatRequest["messages"] {
+  return messages.flatMap((message, index) =>
+    message.role === (messages[index - 1]?.role ?? "assistant")
+      ? [{ role: message.role === "user" ? "assistant" : "user", text: "…" }, message]
+      : [message],
+  );
+}
+
 export function answerAsTutor(work: Work, request: ChatRequest): Promise<Reading> {
   const { language, messages } = request;
-  return writeReading(work, { task: "chat", language, system: systemPrompt(request), messages });
+  return writeReading(work, {
+    task: "chat",
+    language,
+    system: systemPrompt(request),
+    messages: inTurns(messages),
+  });
 }

@@ -77,6 +77,16 @@ describe("the protocol", () => {
     assert.doesNotMatch(messages[0].content, /pirate|<cite/);
   });
 
+  it("sends a chat in turns, whatever was cut off or went unanswered", async () => {
+    const relay = await rig.start();
+    const messages = ["assistant", "user", "user"].map((role, at) => ({ role, text: `${at}` }));
+    await relay.post("chat", { fields: { messages } });
+    assert.deepEqual(
+      rig.ai.calls[0].body.messages.slice(1).map(({ role, content }) => `${role} ${content}`),
+      ["user …", "assistant 0", "user 1", "assistant …", "user 2"],
+    );
+  });
+
   it("asks for cited quotes from the student's material, and returns them unspoken", async () => {
     const relay = await rig.start();
     rig.ai.writer = says('They make energy. <cite passage="3">most of the cell\'s energy</cite>');
