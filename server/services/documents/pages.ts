@@ -57,8 +57,8 @@ async function readyPicture(path: string, language: string): Promise<ReadyPart[]
 }
 
 async function readPart(part: ReadyPart, language: string, work: Work): Promise<Omit<Reading, "text">> {
-  if (part.kind === "blocks") return { blocks: await withSpokenSigns(part.blocks, language) };
-  if (part.kind === "markdown") return readMarkdown(part.markdown, language);
+  if (part.kind === "blocks") return { blocks: await withSpokenSigns(part.blocks, language, work.signal) };
+  if (part.kind === "markdown") return readMarkdown(part.markdown, language, work.signal);
   return writeReading(unheard(work), altTextPrompt(part.jpeg, language));
 }
 

@@ -1,5 +1,4 @@
 import { setImmediate } from "node:timers/promises";
-import type { Chunk } from "@/contract/blocks";
 import type { Reading } from "@/contract/results";
 import { ReadingStream } from "./readingStream";
 
@@ -10,9 +9,9 @@ const SLICE_CHARS = 8000;
 export async function readMarkdown(
   markdown: string,
   language: string,
-  onChunk?: (chunk: Chunk) => void,
+  signal?: AbortSignal,
 ): Promise<Reading> {
-  const stream = new ReadingStream({ language, onChunk });
+  const stream = new ReadingStream({ language, signal });
   for (let at = 0; at < markdown.length; at += SLICE_CHARS) {
     if (at > 0) await setImmediate();
     stream.push(markdown.slice(at, at + SLICE_CHARS));
