@@ -75,9 +75,13 @@ function withHistory(fields: Record<string, unknown>): Record<string, unknown> {
   }
 }
 
-/** A form cannot tell a blank field from one that was left out. */
-const formFields = (body: object) =>
-  withHistory(Object.fromEntries(Object.entries(body).filter(([, value]) => value !== "")));
+/** A form cannot tell a blank field from one that was left out, and sends each line break as two characters. */
+function formFields(body: Record<string, unknown>): Record<string, unknown> {
+  const given = Object.entries(body)
+    .filter(([, value]) => value !== "")
+    .map(([name, value]) => [name, typeof value === "string" ? value.replaceAll("\r\n", "\n") : value]);
+  return withHistory(Object.fromEntries(given));
+}
 
 const SCHEMAS: { [Name in RouteName]: { request: z.ZodType<RequestOf<Name>> } } = ROUTES;
 
