@@ -11,6 +11,8 @@ type Program = "ffmpeg" | "ffprobe";
 /** Containers that hold their own sound. Playlists are left out, because ffmpeg would open the files they name. */
 const FORMATS = "aac,ac3,aiff,amr,asf,avi,caf,flac,flv,matroska,mov,mp3,mpeg,mpegts,nut,ogg,w64,wav";
 const COMPLAINT_CHARS = 2000;
+/** Many times what three hours take. A file that is mostly padding would otherwise keep other lectures waiting. */
+const TIME_LIMIT_MS: Record<Program, number> = { ffprobe: 20_000, ffmpeg: 180_000 };
 
 /** Shared by all requests, so that many uploads at once queue instead of starving the streams. */
 export const PROCESSES = availableParallelism();
@@ -63,14 +65,16 @@ export function pipeFrom<Result>(
       signal,
       killSignal: "SIGKILL",
     });
+    const limit = setTimeout(() => child.kill("SIGKILL"), TIME_LIMIT_MS[program]);
     let complaint = "";
     const complain = (words: unknown) => (complaint = `${complaint}${words}`.slice(-COMPLAINT_CHARS));
     child.on("error", complain).stderr.on("data", complain);
     const [result, exitCode] = await Promise.all([
       read(child.stdout),
       new Promise<number | null>((resolve) => child.on("close", resolve)),
-    ]);
+    ]).finally(() => clearTimeout(limit));
     signal?.throwIfAborted();
+    if (child.killed) throw new RelayError("too_large", { reason: "too_complex" });
     if (exitCode !== 0) throw failureOf(program, exitCode, complaint);
     return { result, complained: complaint !== "" };
   });

@@ -3,10 +3,14 @@ import type { DocumentPage } from "@/contract/results";
 import { inParallel } from "@/server/services/inParallel";
 import { RelayError } from "@/server/services/relayError";
 import type { Work } from "@/server/services/work";
+import { documentError } from "./errors";
 import { PageCharges } from "./pageCharges";
 import { type PreparedPage, unheard } from "./pages";
 
 type Prepare = (page: number, signal: AbortSignal) => Promise<PreparedPage>;
+
+/** The result is held until the end, and formulas' pictures can make it a thousand times the size of the file. */
+const MAX_RESULT_CHARS = 48_000_000;
 
 /** Reads several pages at once. The first streams its sentences, and each is sent whole when it is done. */
 export async function readPages(
@@ -16,6 +20,7 @@ export async function readPages(
 ): Promise<{ pages: DocumentPage[]; paused: boolean }> {
   const charges = new PageCharges(work);
   let done = 0;
+  let resultChars = 0;
   let firstPrepared: Promise<PreparedPage> | undefined;
 
   const report = () => work.emit({ event: "progress", data: { done, total: numbers.length } });
@@ -34,6 +39,7 @@ export async function readPages(
   ): Promise<(DocumentPage & { image?: string }) | null> {
     let prepared: PreparedPage | null = null;
     try {
+      if (resultChars > MAX_RESULT_CHARS) throw documentError("too_complex");
       prepared = await charges.admit(() => prepareFirstAlone(page, signal));
       if (!prepared) return null;
       const reading = await prepared.read({ ...(page === numbers[0] ? work : unheard(work)), signal });
@@ -55,6 +61,7 @@ export async function readPages(
     done += 1;
     report();
     const { image, ...page } = finished;
+    resultChars += JSON.stringify(page).length;
     return [page];
   });
   return { pages: pages.flat(), paused: charges.paused };

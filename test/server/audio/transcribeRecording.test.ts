@@ -184,10 +184,19 @@ test("cancelling stops the calls in flight and starts no more", async () => {
   assert.equal(work.pieces.length, 1);
 });
 
+const endless = "-re -f lavfi -i sine -f s16le pipe:1".split(" ");
+
+test("ffmpeg is ended at its time limit", async (t) => {
+  t.mock.timers.enable({ apis: ["setTimeout"] });
+  const read = async (output) => output.resume() && t.mock.timers.runAll();
+  await assert.rejects(pipeFrom("ffmpeg", endless, undefined, read), {
+    body: { error: "too_large", reason: "too_complex" },
+  });
+});
+
 test("ffmpeg runs once a core, and cancelling ends it", async () => {
   const cancel = new AbortController();
   const reason = new Error("The student left");
-  const endless = "-re -f lavfi -i sine -f s16le pipe:1".split(" ");
   let started = 0;
   let running = 0;
   const read = async (output) => {

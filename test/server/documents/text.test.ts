@@ -1,6 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
+import { readPages } from "@/server/services/documents/readPages";
+import { fakeWork } from "@/test/server/support/work";
 import { refusal } from "@/test/server/vision/upload";
 import { outline, read } from "./read";
 
@@ -117,4 +119,13 @@ test("signs that voices skip are put into words", async () => {
     "list 0: 7. If x is less than 3, stop.",
     "paragraph: If x is greater than 3, pay $5.",
   ]);
+});
+
+test("pages that would make the result too large to hold are named, to be asked for again", async () => {
+  const prepare = async () => ({ read: async () => ({ text: "x".repeat(25e6), blocks: [] }) });
+  const { pages } = await readPages(fakeWork({ tuning: { MODEL_CONCURRENCY: 1 } }), [1, 2, 3], prepare);
+  assert.deepEqual(
+    pages.map(({ error }) => error?.reason),
+    [undefined, undefined, "too_complex"],
+  );
 });
