@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { after, before, test } from "node:test";
+import fc from "fast-check";
 import sharp from "sharp";
 import { Lane } from "@/server/services/math/lane";
 import { runMath, stopMath, warmMath } from "@/server/services/math/pool";
@@ -57,6 +58,18 @@ test("a broken or huge formula costs only itself", async () => {
     );
   }
   assert.equal((await read(raw`\(\frac{1}{\)<say>one half</say>`)).text, "one half");
+});
+
+test("any LaTeX comes to words that hold none", async () => {
+  const scraps =
+    raw`x H O 2 3,500 + = ^ _ { } ( ) [ ] & % ' | \\ \, \frac \sqrt \left \right \text \ce \sum \pi \unknown
+    \begin{matrix} \end{matrix} {y} ->`.split(/\s+/);
+  const latex = fc.array(fc.constantFrom(...scraps), { maxLength: 6 }).map((all) => `x ${all.join(" ")}`);
+  const property = fc.asyncProperty(latex, fc.constantFrom("en", "ja"), async (written, language) => {
+    const { text } = await read(raw`Take \(${written} \) now.`, { language });
+    assert.match(text, /^Take [^\\{}^_]+ now\.$/);
+  });
+  await fc.assert(property, { seed: 4, numRuns: 100 });
 });
 
 test("a usual formula does not wait behind a large one", async () => {

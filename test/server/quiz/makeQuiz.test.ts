@@ -1,11 +1,13 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { setImmediate as nextTurn } from "node:timers/promises";
+import fc from "fast-check";
 import { plainText } from "@/contract/plainText";
 import { quizSchema } from "@/contract/results";
 import { cannedAnswer } from "@/dev/relay/canned/answers";
 import { stopMath } from "@/server/services/math/pool";
 import { makeQuiz } from "@/server/services/quiz/makeQuiz";
+import { parseCards } from "@/server/services/quiz/parseCards";
 import { fakeWork, scriptedProvider } from "@/test/server/support/work";
 
 after(stopMath);
@@ -103,4 +105,17 @@ test("a reply that stopped at the token limit gives no half set", async () => {
 
 test("one bad batch fails the whole quiz", async () => {
   await assert.rejects(quizFrom(scriptedProvider(card(1)), passage(1, 8), passage(2, 8)), MALFORMED);
+});
+
+test("any reply gives whole cards, in order and no more than were asked for, or none", () => {
+  const whole = fc.constantFrom(card(1), card(2), '<skip passage="2"/>', "Here you are:", "```");
+  const torn = fc
+    .tuple(fc.constantFrom(card(1), card(9)), fc.nat(99), fc.nat(120))
+    .map(([text, from, to]) => text.slice(from, to));
+  const property = fc.property(fc.array(fc.oneof({ weight: 4, arbitrary: whole }, torn)), (parts) => {
+    const cards = parseCards(parts.join(""), [passage(1, 2), passage(2)]) ?? [];
+    assert.match(cards.map(({ quote }) => quote.passage).join(""), /^(11?2?)?$/);
+    assert.ok(cards.every(({ question, answer, quote }) => question && answer && quote.text));
+  });
+  fc.assert(property, { seed: 2, numRuns: 500 });
 });

@@ -18,3 +18,6 @@ export function listNumber(count: number, format: string): string {
   const written = count >= 1 && count < 4000 ? write(count) : String(count);
   return /^upper|Uc/.test(format) ? written.toUpperCase() : written;
 }
+
+export const DEEPEST_LEVEL = 8;
+export const listDepth = (level = "") => Math.min(DEEPEST_LEVEL, Math.max(0, parseInt(level) || 0));

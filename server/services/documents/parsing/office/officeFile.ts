@@ -8,7 +8,7 @@ const MB = 1024 * 1024;
 /** Unpacked. A parsed XML part takes some twenty times its size in memory. */
 const MOST = { entries: 20_000, bytes: 200 * MB, xmlPartBytes: 24 * MB };
 
-export interface Link {
+interface Link {
   id: string;
   /** Such as `image` or `notesSlide`. */
   type: string;

@@ -2,13 +2,13 @@ import type { Document, Element } from "@xmldom/xmldom";
 import type { OfficeContentNode } from "officeparser";
 import { LIMITS } from "@/contract/limits";
 import { documentError } from "@/server/services/documents/errors";
-import { listNumber } from "./listNumbers";
+import { listDepth, listNumber } from "./listNumbers";
 import type { OfficeFile } from "./officeFile";
 import { graphicLink, LOST_PICTURE, NO_PICTURE, Restated } from "./restated";
 import { scripted } from "./scripts";
 import { all, attribute, type Build, builder, child, insertAfter, prepend, replace } from "./xml";
 
-export interface Slide {
+interface Slide {
   content: OfficeContentNode[];
   notes: OfficeContentNode[];
 }
@@ -52,7 +52,7 @@ function restateLists(shape: Element, build: Build, bulleted: boolean): void {
   const counts: number[] = [];
   for (const paragraph of all(shape, "a:p").filter((paragraph) => paragraph.textContent?.trim())) {
     const properties = child(paragraph, "a:pPr");
-    const depth = Number(attribute(properties, "lvl") ?? 0);
+    const depth = listDepth(attribute(properties, "lvl"));
     const numbering = child(properties, "a:buAutoNum");
     const last = counts[depth];
     counts.length = depth;
@@ -83,6 +83,7 @@ function restateGraphics(xml: Document, build: Build): void {
 function restate(xml: Document, bulletedPlaceholders: string[]): void {
   const build = builder(xml);
   for (const lineBreak of all(xml, "a:br")) replace(lineBreak, [run(build, " ")]);
+  for (const field of all(xml, "a:fld")) replace(field, [build("a:r", {}, ...field.childNodes)]);
   for (const text of all(xml, "a:r")) {
     const shift = parseInt(attribute(child(text, "a:rPr"), "baseline") ?? "0");
     if (shift)

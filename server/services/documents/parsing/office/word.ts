@@ -1,5 +1,6 @@
 import type { Document, Element } from "@xmldom/xmldom";
 import type { OfficeContentNode } from "officeparser";
+import { DEEPEST_LEVEL, listDepth } from "./listNumbers";
 import type { OfficeFile } from "./officeFile";
 import { graphicLink, NO_PICTURE, Restated } from "./restated";
 import { wordNumbering } from "./wordNumbering";
@@ -17,7 +18,8 @@ import {
   setting,
 } from "./xml";
 
-const DEEPEST_LEVEL = 8;
+/** Some programs write a span of 0, which would put the next cell on top of this one. */
+const COLUMN_COUNT = /^[1-9]\d?$/;
 
 /** The Symbol font's characters from 0x20 and from 0xa0. */
 const SYMBOLS = {
@@ -41,8 +43,12 @@ function restateContent(xml: Document): void {
   for (const hidden of all(xml, "w:r").filter((run) => isOn(child(run, "w:rPr", "w:vanish"))))
     replace(hidden);
   for (const control of all(xml, "w:sdt")) replace(control, child(control, "w:sdtContent")?.childNodes);
+  // A word with a reading guide above it, as in Japanese schoolbooks. The guide would say it a second time.
+  for (const ruby of all(xml, "w:ruby")) replace(ruby, all(child(ruby, "w:rubyBase"), "w:t"));
   for (const wrapper of all(xml, "w:customXml")) replace(wrapper, wrapper.childNodes);
   for (const box of all(xml, "w:txbxContent").reverse()) insertAfter(ancestor(box, "w:p"), box.childNodes);
+  for (const span of all(xml, "w:gridSpan"))
+    if (!COLUMN_COUNT.test(attribute(span, "w:val") ?? "")) replace(span);
   for (const tab of all(xml, "w:tab", "w:ptab")) replace(tab, [build("w:t", {}, " ")]);
   for (const hyphen of all(xml, "w:noBreakHyphen")) replace(hyphen, [build("w:t", {}, "-")]);
   for (const symbol of all(xml, "w:sym")) replace(symbol, [build("w:t", {}, symbolOf(symbol) ?? " ")]);
@@ -74,7 +80,7 @@ function paragraphRestater(file: OfficeFile, main: string): (xml: Document) => v
     const named = /^(?:heading ?([1-9])|title)$/i.exec(setting([...sources][1], "w:name") ?? styleId ?? "");
     const outline = named ? Number(named[1] ?? 1) - 1 : Number(value("w:outlineLvl"));
     const listId = value("w:numPr", "w:numId") ?? "0";
-    const depth = Math.min(DEEPEST_LEVEL, Math.max(0, Number(value("w:numPr", "w:ilvl")) || 0));
+    const depth = listDepth(value("w:numPr", "w:ilvl"));
     return {
       heading: outline <= DEEPEST_LEVEL ? outline + 1 : undefined,
       depth: listId === "0" ? undefined : depth,
