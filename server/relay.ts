@@ -29,7 +29,7 @@ export interface Relay extends RelayParts {
   open: Map<Promise<void>, AbortController>;
 }
 
-export interface RunningRelay {
+interface RunningRelay {
   port: number;
   /** Takes no more requests, finishes the open ones, and closes the counter. */
   close(): Promise<void>;

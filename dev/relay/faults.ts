@@ -20,7 +20,6 @@ const orderSchema = z.strictObject({
   /** Without it, the fault stays until "none". */
   times: z.int().positive().optional(),
 });
-export type FaultOrder = z.input<typeof orderSchema>;
 type Order = z.output<typeof orderSchema>;
 
 /** Cuts the connection after the first chunks, and in any case before the result. */

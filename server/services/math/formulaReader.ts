@@ -12,7 +12,7 @@ export interface WrittenFormula {
   said?: string;
 }
 
-export type SpokenFormula = Pick<Formula, "latex" | "words" | "language">;
+type SpokenFormula = Pick<Formula, "latex" | "words" | "language">;
 
 const ENGINE_LANGUAGES = new Set(["da", "de", "en", "es", "fr", "hi", "it", "ko", "nb", "sv"]);
 /** Any voice reads these as they stand. */

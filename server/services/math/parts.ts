@@ -1,7 +1,7 @@
 import { type EnrichedElement, toEnriched } from "speech-rule-engine";
 import type { FormulaPart, PartRole } from "@/contract/formulas";
 
-export interface Outline {
+interface Outline {
   role: PartRole;
   /** The part as a formula of its own, or as one for each cell of a row. */
   mathml: string[];

@@ -8,7 +8,7 @@ export interface MathRequest {
   maxElements: number;
 }
 
-export type Details = Pick<Formula, "picture" | "mathml" | "nemeth" | "parts">;
+type Details = Pick<Formula, "picture" | "mathml" | "nemeth" | "parts">;
 
 /** What a math worker can be asked for. */
 export interface MathResults {
@@ -17,6 +17,6 @@ export interface MathResults {
 }
 
 export type MathTask = keyof MathResults;
-export type MathFailure = "broken" | "tooLarge" | "tooSlow";
+type MathFailure = "broken" | "tooLarge" | "tooSlow";
 export type MathOutcome<Task extends MathTask> =
   { result: MathResults[Task]; failure?: undefined } | { result?: undefined; failure: MathFailure };

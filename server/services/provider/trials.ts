@@ -8,7 +8,7 @@ import type { Prompt } from "./provider";
 import { ProviderError, type ProviderFault } from "./providerError";
 
 /** `change` says what to do about a trial that failed. */
-export interface Finding {
+interface Finding {
   trial: string;
   change?: string;
 }

@@ -2,7 +2,7 @@ import type { QuizRequest } from "@/contract/requests";
 import type { Quote } from "@/contract/results";
 
 /** A card as the model wrote it, in Markdown. */
-export interface WrittenCard {
+interface WrittenCard {
   question: string;
   answer: string;
   quote: Quote;
