@@ -7,11 +7,16 @@ import { createTranscriber } from "./transcriber";
 
 /** Any server that speaks the OpenAI protocol, at the operator's address. */
 export function createProvider(settings: ProviderSettings): Provider {
-  // Node's own fetch would end every call after five minutes.
-  const transport = { fetch, fetchOptions: { dispatcher: new Agent({ headersTimeout: 0, bodyTimeout: 0 }) } };
+  const fetchOptions = {
+    // Node's own fetch would end every call after five minutes.
+    dispatcher: new Agent({ headersTimeout: 0, bodyTimeout: 0 }),
+    // A student's content goes to the operator's address only, and fetch need keep no copy of it to send on.
+    redirect: "error",
+    window: null,
+  };
   const options = {
     // The client's types describe the older undici inside Node.
-    ...(transport as unknown as Pick<ClientOptions, "fetch" | "fetchOptions">),
+    ...({ fetch, fetchOptions } as unknown as Pick<ClientOptions, "fetch" | "fetchOptions">),
     // The relay keeps its own deadlines and retries.
     timeout: 24 * 3600_000,
     maxRetries: 0,

@@ -62,6 +62,7 @@ describe("a transcription call", () => {
       [fails(500, { message }), "provider_failed", "server_error"],
       [(res) => res.json({ error: message }), "provider_failed", "server_error"],
       [(res) => res.send(`<html>${message}</html>`), "provider_failed", "malformed"],
+      [(res) => res.redirect(303, "/elsewhere"), "provider_failed", "unreachable"],
       [(res) => res.destroy(), "provider_failed", "unreachable"],
     ]) {
       rig.ai.reset();
