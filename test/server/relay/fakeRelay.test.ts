@@ -1,11 +1,14 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
+import { once } from "node:events";
+import { request } from "node:http";
 import { after, afterEach, before, describe, it } from "node:test";
+import { HEADERS, ROUTES } from "@/contract/routes";
 import { startFakeRelay } from "@/dev/fakeRelay";
 import { ownDatabase } from "@/dev/relay/ownDatabase";
 import { loopbackEnv } from "@/dev/relay/relayProcess";
 import { ANSWER, startAiServer } from "@/test/server/support/aiServer";
-import { post, send } from "@/test/server/support/relayClient";
+import { post } from "@/test/server/support/relayClient";
 
 describe("the dev relay", () => {
   let relay;
@@ -73,11 +76,18 @@ describe("the dev relay", () => {
 
   it("drops a stream after its first chunks", async () => {
     await order({ fault: "drop" });
-    const { body } = await send(relay.url, "chat");
+    // Not by fetch, which may throw away what came just before the break.
+    const headers = { "Content-Type": "application/json", [HEADERS.installId]: randomUUID() };
+    const req = request(relay.url + ROUTES.chat.path, { method: "POST", headers });
+    const [res] = await once(
+      req.end(JSON.stringify({ messages: [{ role: "user", text: "Hi" }] })),
+      "response",
+    );
     let received = "";
-    await assert.rejects(async () => {
-      for await (const text of body.pipeThrough(new TextDecoderStream())) received += text;
-    });
+    await once(
+      res.on("data", (text) => (received += text)),
+      "error",
+    );
     assert.match(received, /^data: /);
     assert.doesNotMatch(received, /event: done/);
     await assert.rejects(statusOf("readDocument"));
