@@ -12,7 +12,7 @@ import { requireAddresses } from "./utils/addresses";
 const { light, dark } = PALETTES;
 
 function promptsIn(language: Language): Locale["permissions"] {
-  return JSON.parse(readFileSync(path.join(__dirname, "locales", "en.json"), "utf8")).permissions;
+  return JSON.parse(readFileSync(path.join(__dirname, "locales", `${language}.json`), "utf8")).permissions;
 }
 
 /** Expo puts these between quotation marks, and escapes nothing. */

@@ -1,3 +1,4 @@
+import spanish from "@/locales/es.json";
 import { expect, test } from "./support/student";
 
 test("acceptance check 8: an answer streams in, the chat is listed, and deleting removes it whole", async ({
@@ -56,4 +57,20 @@ test("the highlighted sentence stays in view as the dock moves through large tex
   for (let step = 0; step < 4; step += 1) await student.press("Next paragraph");
   await expect(page.getByTestId("current-sentence")).toHaveText((await student.heard("voice")).at(-1).text);
   await expect(page.getByTestId("current-sentence")).toBeInViewport();
+});
+
+test("acceptance check 11: with the app in Spanish, the screens and the answer are in Spanish", async ({
+  student,
+  page,
+}) => {
+  await student.open();
+  await student.tab("Settings");
+  await student.press(/^App language/);
+  await page.getByRole("radio", { name: "Español" }).click();
+  await student.tab(spanish.tabs.Chat.label);
+  await student.press(spanish.chat.new.label);
+  await student.ask("Explica la fotosíntesis", "Enviar");
+  await student.hears(spanish.jobs.chat.done);
+  await expect(student.sees("las plantas")).toBeVisible();
+  expect(new Set((await student.heard("voice")).map(({ language }) => language))).toEqual(new Set(["es"]));
 });
