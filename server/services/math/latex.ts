@@ -43,7 +43,7 @@ const output = new SVG({
   fontCache: "none",
   displayAlign: "left",
   displayOverflow: "linebreak",
-  linebreaks: { inline: false, width: "18em" },
+  linebreaks: { inline: false, width: "13em" },
 });
 
 /** An input processor remembers macros and labels, so each formula gets a new one. */

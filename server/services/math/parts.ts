@@ -59,7 +59,7 @@ function standalone(node: EnrichedElement): string[] {
 }
 
 /** A formula's parts. A level with one part would cost the student a step, so it is skipped. */
-export function outlineOf(mathml: string): Outline[] {
+export function outlineOf(mathml: string, chemistry: boolean): Outline[] {
   const math = toEnriched(mathml);
   const nodes = [math, ...Array.from(math.getElementsByTagName("*"))].filter((node) => read(node, "id"));
   const byId = new Map(nodes.map((node) => [read(node, "id"), node]));
@@ -97,13 +97,16 @@ export function outlineOf(mathml: string): Outline[] {
   }
 
   const root = nodes.find((node) => !read(node, "parent"));
-  return root ? partsOf(root) : [];
+  if (!root || !read(root, "children")) return [];
+  const parts = chemistry ? downToTerms(partsOf(root)) : partsOf(root);
+  // Only a lone letter or number has no parts. A root or a substance is worth drawing and brailling.
+  return parts.length > 0 ? parts : part(root, "term");
 }
 
 const SIDES_AND_TERMS = new Set<PartRole>(["leftSide", "rightSide", "side", "term", "operator"]);
 
 /** A reaction's sides and substances. A substance has no factors or arguments. */
-export const downToTerms = (outline: Outline[]): Outline[] =>
+const downToTerms = (outline: Outline[]): Outline[] =>
   outline.every(({ role }) => SIDES_AND_TERMS.has(role))
     ? outline.map((part) => ({ ...part, parts: downToTerms(part.parts) }))
     : [];

@@ -5,7 +5,7 @@ import { speakMath, switchToNemeth, switchToSpeech } from "./engine";
 import { mathmlForChemistry, mathmlForSpeech, withoutSpeechAids } from "./engineInput";
 import { parseLatex, typesetLatex } from "./latex";
 import { writeMathml } from "./mathml";
-import { downToTerms, formulasIn, outlineOf, renderParts } from "./parts";
+import { formulasIn, outlineOf, renderParts } from "./parts";
 import { pictureOf } from "./picture";
 import type { MathOutcome, MathRequest } from "./tasks";
 
@@ -30,8 +30,7 @@ async function words(request: MathRequest): Promise<MathOutcome<"words">> {
 async function details(request: MathRequest): Promise<MathOutcome<"details">> {
   const input = await prepare(request);
   if (!input) return { failure: "tooLarge" };
-  const whole = outlineOf(input.forSpeech);
-  const outline = input.chemistry ? downToTerms(whole) : whole;
+  const outline = outlineOf(input.forSpeech, Boolean(input.chemistry));
   const formulas = formulasIn(outline);
   const spoken = new Map(formulas.map((part) => [part, input.speak(part)]));
   await switchToNemeth();

@@ -34,6 +34,16 @@ test("the quadratic formula has words, a picture, braille and a denominator two 
   assert.ok(everyLevel(parts).every((level) => level.length > 1));
 });
 
+test("only a lone letter or number has no parts", async () => {
+  const formulas = await Promise.all(
+    ["x", "42", raw`\sqrt{2}`, raw`\ce{H2O}`].map((latex) => formula(latex)),
+  );
+  assert.deepEqual(
+    formulas.map(({ parts }) => parts.length),
+    [0, 0, 1, 1],
+  );
+});
+
 test("parts are named for what they are", async () => {
   for (const [latex, roles] of [
     ["x", ""],
@@ -123,5 +133,5 @@ test("chemistry takes the model's words, or is spelled out", async () => {
 
 test("a long formula is broken into lines", async () => {
   const { picture } = await formula([..."abcdefghijklmnopqrstuvwxyz"].join("+"));
-  assert.ok(picture.width <= 18 && picture.height > 2);
+  assert.ok(picture.width <= 13 && picture.height > 2);
 });
