@@ -5,7 +5,7 @@ import type { ScreenReader } from "@/services/device/voice";
 const MS_PER_CHARACTER = Platform.OS === "ios" ? 120 : 55;
 
 export const screenReader: ScreenReader = {
-  announce: (text) =>
+  announce: (text, { urgent = false } = {}) =>
     new Promise((resolve) => {
       const end = () => {
         clearTimeout(timer);
@@ -19,7 +19,10 @@ export const screenReader: ScreenReader = {
       });
       // Android's timers stop in the background, and a reading must not wait for one there.
       const left = AppState.addEventListener("change", end);
-      AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
+      AccessibilityInfo.announceForAccessibilityWithOptions(
+        text,
+        urgent ? { priority: "high" } : { queue: true },
+      );
       if (AppState.currentState === "background") end();
     }),
   focus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, "focus"),

@@ -41,6 +41,8 @@ export async function openTake(kit: RecorderKit, { limitSec, onWake }: TakeOptio
   });
   try {
     await recorder.prepareToRecordAsync(OPTIONS);
+    // If the input cannot be changed, any microphone is better than none.
+    if (Platform.OS === "ios") await Promise.allSettled([avoidEarbuds(recorder)]);
     recorder.record({ forDuration: limitSec });
     if (!recorder.isRecording) throw new Error("The microphone did not start");
   } catch (error) {
@@ -75,6 +77,13 @@ export async function openTake(kit: RecorderKit, { limitSec, onWake }: TakeOptio
       }
     },
   };
+}
+
+/** iOS records from Bluetooth earbuds if there are any, and they are made to shut out a voice across the room. */
+async function avoidEarbuds(recorder: AudioRecorder): Promise<void> {
+  if ((await recorder.getCurrentInput()).type !== "BluetoothHFP") return;
+  const own = recorder.getAvailableInputs().find(({ type, uid }) => /built-?in/i.test(`${type} ${uid}`));
+  if (own) recorder.setInput(own.uid);
 }
 
 function wakeOnWrites({ watchFile }: RecorderKit, uri: string, onWake: () => void) {

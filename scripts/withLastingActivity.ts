@@ -1,7 +1,7 @@
 import { AndroidConfig, withAndroidManifest, type ConfigPlugin } from "expo/config-plugins";
 
-/** A new text size, bold text, and a keyboard or braille display that connects. */
-const CHANGES = ["fontScale", "fontWeightAdjustment", "navigation"];
+/** A new text or display size, bold text, and a keyboard or braille display that connects. */
+const CHANGES = ["fontScale", "density", "fontWeightAdjustment", "navigation"];
 
 /**
  * Android destroys the app's activity at each change that it does not declare. expo-speech then shuts its engine

@@ -19,7 +19,7 @@ export interface Speaker {
 }
 
 export interface ScreenReader {
-  /** Queues an announcement, and resolves once it has been spoken, as near as the platform can tell. */
-  announce(text: string): Promise<void>;
+  /** Queues an announcement, unless it is urgent. Resolves once it is spoken, as near as the platform can tell. */
+  announce(text: string, options?: { urgent?: boolean }): Promise<void>;
   focus(view: View): void;
 }

@@ -85,6 +85,21 @@ test("a take is ADTS in the documents folder, with a limit and a wake-up that ne
   expect(recorder.release).toHaveBeenCalled();
 });
 
+test("with earbuds in, an iPhone records from its own microphone, as Android does anyway", async () => {
+  const { recorder, open } = rig();
+  const inputs = [
+    { type: "BluetoothHFP", uid: "earbuds" },
+    { type: "MicrophoneBuiltIn", uid: "own" },
+  ];
+  Object.assign(recorder, {
+    getCurrentInput: () => inputs[0],
+    getAvailableInputs: () => inputs,
+    setInput: jest.fn(),
+  });
+  await open();
+  expect(recorder.setInput.mock.calls).toEqual(Platform.OS === "ios" ? [["own"]] : []);
+});
+
 test("a recorder that does not start is released", async () => {
   const { recorder, open } = rig();
   recorder.isRecording = false;

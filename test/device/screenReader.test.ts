@@ -41,3 +41,10 @@ test("focus is sent to the view itself", () => {
   screenReader.focus(view);
   expect(AccessibilityInfo.sendAccessibilityEvent).toHaveBeenCalledWith(view, "focus");
 });
+
+test("an urgent announcement waits for nothing", () => {
+  void screenReader.announce("5 minutes left", { urgent: true });
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith("5 minutes left", {
+    priority: "high",
+  });
+});

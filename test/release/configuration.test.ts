@@ -90,7 +90,7 @@ test("the app turns with the phone, and outlives a change of text size", () => {
   assert.equal(plist.UISupportedInterfaceOrientations.length, 4);
   const [{ $: activity }] = application.activity;
   assert.equal(activity["android:screenOrientation"], "unspecified");
-  assert.match(activity["android:configChanges"], /\borientation\b.*\bfontScale\b/);
+  assert.match(activity["android:configChanges"], /\borientation\b.*\bfontScale\|density\b/);
 });
 
 test("the dev entry needs no address, takes the bundle id from a setting, and finds the same icons", async () => {
