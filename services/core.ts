@@ -2,6 +2,7 @@ import type { i18n, TFunction } from "i18next";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { answerLanguageOf } from "@/utils/records/settings";
 import type { Device } from "./device/device";
+import { CrashGuard } from "./jobs/crashGuard";
 import { JobQueue } from "./jobs/queue";
 import { Library } from "./library/library";
 import { AppVoice } from "./narration/appVoice";
@@ -34,6 +35,7 @@ export async function openCore(device: Device): Promise<Core> {
   // The library goes first, because it finishes a Delete All Data that was interrupted.
   const library = await Library.open(device);
   const [settings, usage] = await Promise.all([openSettings(device), openUsageCounter(device.keyValue)]);
+  if (library.wiping) await settings.reset();
   const translator = await openTranslator(settings);
   const t = translator.getFixedT(null, "translation");
   const voice = new AppVoice(device, settings);
@@ -43,6 +45,7 @@ export async function openCore(device: Device): Promise<Core> {
     library,
     callRelay: createRelayClient(device, settings, usage),
     conditions: device.conditions,
+    crashGuard: new CrashGuard(device.keyValue),
     answerLanguage: () => answerLanguageOf(settings.state.getState()),
   });
   const missingVoices = new MissingVoices(voice, notices, t);

@@ -1,7 +1,8 @@
-import { clearLeftovers } from "./backup/backups";
+import { tidy } from "@/utils/tidy";
+import { clearLeftovers } from "./cache";
 import { openCore, type Core } from "./core";
 import type { Device } from "./device/device";
-import { clearExportsOnDelete } from "./export/exportFolder";
+import { forgetUploads } from "./lectures/lectureJobs";
 import { createLectures } from "./lectures/lectures";
 import { reportJobs } from "./narration/jobNews";
 import { Search } from "./search/search";
@@ -16,7 +17,7 @@ export interface Services extends Core {
   lectures: ReturnType<typeof createLectures>;
   search: Search;
   study: ReturnType<typeof createStudy>;
-  /** Takes up what the last launch left. It is not awaited at launch, so that the first screen need not wait. */
+  /** Takes up what the last launch left, while the first screen shows. A step that fails is told, and the rest go on. */
   resume(): Promise<void>;
   deleteAllData(): Promise<void>;
 }
@@ -28,23 +29,27 @@ export async function openServices(device: Device): Promise<Services> {
   const search = new Search(core);
   const study = createStudy(core, search);
   reportJobs(core);
-  clearExportsOnDelete(core);
+
+  const handlers = {
+    describe: describeJob(core),
+    ask: askJob(core),
+    doubleCheck: doubleCheckJob(core),
+    readDocument: readDocumentJob(core, passwords),
+    ...lectures.jobs,
+    ...study.jobs,
+  };
 
   let resumed: Promise<void> | undefined;
   async function takeUp() {
-    await core.jobs.start({
-      describe: describeJob(core),
-      ask: askJob(core),
-      doubleCheck: doubleCheckJob(core),
-      readDocument: readDocumentJob(core, passwords),
-      ...lectures.jobs,
-      ...study.jobs,
-    });
-    await device.audio.prepare();
-    const count = await core.library.adoptStrays();
-    if (count > 0) core.notices.confirm(core.t("items.adopted", { count }));
-    await lectures.recover();
-    await clearLeftovers(core);
+    const { jobs, library, notices, t } = core;
+    // This goes first, before the student can have put anything new in the cache.
+    await tidy(clearLeftovers(device.files));
+    await forgetUploads(core);
+    await notices.attempt(jobs.start(handlers));
+    await notices.attempt(device.audio.prepare());
+    const count = await notices.attempt(library.adoptStrays());
+    if (count) notices.confirm(t("items.adopted", { count }));
+    await notices.attempt(lectures.recover());
   }
 
   return {
@@ -56,11 +61,13 @@ export async function openServices(device: Device): Promise<Services> {
     resume: () => (resumed ??= takeUp()),
     async deleteAllData() {
       core.narrator.silence();
-      await lectures.abandon();
-      await core.library.wipe();
       passwords.clear();
-      core.usage.forget();
-      await core.settings.reset();
+      // Whatever a failed wipe leaves is hidden and goes later, so the app starts afresh in any case.
+      await core.library.wipe().finally(async () => {
+        await tidy(lectures.recorder.abandon());
+        core.usage.forget();
+        await core.settings.reset();
+      });
     },
   };
 }

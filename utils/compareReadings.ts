@@ -3,7 +3,7 @@ import type { Block } from "@/contract/blocks";
 import { blockTokens, phraseTokens, type Token } from "./readingTokens";
 
 /** Either side is empty where only the other reading has something. */
-export interface Difference {
+interface Difference {
   first: string;
   second: string;
   /** The sentence that holds it: the first reading's, unless only the second has it. */

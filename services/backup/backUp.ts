@@ -1,13 +1,18 @@
+import { BACKUP_FOLDER } from "@/services/cache";
 import type { FileStore } from "@/services/device/storage";
 import { pathOf } from "@/services/library/folder";
 import { failureOf } from "@/utils/failure";
 import { FORMAT, serialize } from "@/utils/records/format";
 import { filesOf, type Item } from "@/utils/records/items";
 import { totalSize } from "@/utils/sizes";
+import { tidy } from "@/utils/tidy";
 import { withoutAudio } from "./copies";
 import { BACKUP_VERSION, backupNameOn, ITEM_FILE, MANIFEST_FILE, MEMO_FILE, type Manifest } from "./layout";
-import { CHUNK_BYTES, requireSpace, requireWhole, WORK_FOLDER, type Keeper, type Transfer } from "./transfer";
+import { CHUNK_BYTES, requireSpace, requireWhole, type Keeper, type Transfer } from "./transfer";
 import { ZipWriter } from "./zipWriter";
+
+/** A zip gets its name once it is whole, so that the next launch can tell one that was killed, and remove it. */
+const UNFINISHED = `${BACKUP_FOLDER}/unfinished.zip`;
 
 /** What a backup does not hold. */
 interface LeftOut {
@@ -16,7 +21,7 @@ interface LeftOut {
   recordingNow: boolean;
 }
 
-export interface Backup extends LeftOut {
+interface Backup extends LeftOut {
   path: string;
   bytes: number;
 }
@@ -28,9 +33,9 @@ export async function backUp(
   transfer: Transfer,
 ): Promise<Backup> {
   const { files } = keeper.device;
-  const path = `${WORK_FOLDER}/${backupNameOn(new Date())}${options.audio ? "" : "-no-audio"}.zip`;
+  const path = `${BACKUP_FOLDER}/${backupNameOn(new Date())}${options.audio ? "" : "-no-audio"}.zip`;
   try {
-    await files.remove(WORK_FOLDER);
+    await files.remove(BACKUP_FOLDER);
     let total = 0;
     await eachItem(keeper, options, transfer, async (item, parts) => {
       total += serialize(item).length + totalSize(parts);
@@ -38,7 +43,7 @@ export async function backUp(
     await requireSpace(files, total);
     transfer.expect(total);
 
-    const zip = new ZipWriter(files, path);
+    const zip = new ZipWriter(files, UNFINISHED);
     const manifest: Manifest = { version: BACKUP_VERSION, format: FORMAT, files: {} };
     const addValue = async (name: string, value: object) => {
       const text = serialize(value);
@@ -59,10 +64,11 @@ export async function backUp(
     });
     await zip.addText(MANIFEST_FILE, JSON.stringify(manifest));
     const bytes = await zip.end();
-    await requireWhole(files, path, bytes);
+    await requireWhole(files, UNFINISHED, bytes);
+    await files.move(UNFINISHED, path);
     return { ...leftOut, path, bytes };
   } catch (error) {
-    await Promise.allSettled([files.remove(WORK_FOLDER)]);
+    await tidy(files.remove(BACKUP_FOLDER));
     throw error;
   }
 }

@@ -3,15 +3,12 @@ import type { Core } from "@/services/core";
 import { pickFile } from "@/services/library/pickFile";
 import type { NoticeTone } from "@/services/narration/notices";
 import { sizeText } from "@/utils/sizes";
-import { backupNameOn } from "./layout";
 import { Refusal } from "./refusal";
-import { Transfer, WORK_FOLDER } from "./transfer";
+import { Transfer } from "./transfer";
 
 const ZIP = "application/zip";
 /** What mail and cloud drives call a zip. */
 const ZIP_TYPES = [ZIP, "application/x-zip-compressed", "application/x-zip", "application/octet-stream"];
-
-const DAY_MS = 86_400_000;
 
 type Task = "backUp" | "restore";
 
@@ -100,12 +97,4 @@ export class Backups {
     if (!(error instanceof Refusal)) return { tone: "danger", text: t("backup.failed") };
     return { tone: "danger", text: t(`backup.refused.${error.reason}`, { size: sizeText(t, error.bytes) }) };
   }
-}
-
-/** Gives back the space of a killed restore, or of a backup that is too old for another app to be reading it. */
-export async function clearLeftovers({ device: { files } }: Pick<Core, "device">): Promise<void> {
-  const names = await files.list(WORK_FOLDER);
-  const recent = [0, DAY_MS].map((ago) => backupNameOn(new Date(Date.now() - ago)));
-  const inUse = names.some((name) => recent.some((start) => name.startsWith(start)));
-  if (names.length > 0 && !inUse) await files.remove(WORK_FOLDER);
 }

@@ -1,11 +1,13 @@
+import { BACKUP_FOLDER } from "@/services/cache";
 import type { Arrival } from "@/services/library/batch";
 import { pathOf } from "@/services/library/folder";
 import { filesOf, type Item } from "@/utils/records/items";
 import { totalSize } from "@/utils/sizes";
+import { tidy } from "@/utils/tidy";
 import { Archive } from "./archive";
 import { mergeCopies } from "./copies";
 import { Refusal } from "./refusal";
-import { requireSpace, requireWhole, WORK_FOLDER, type Keeper, type Transfer } from "./transfer";
+import { requireSpace, requireWhole, type Keeper, type Transfer } from "./transfer";
 
 /** For the progress bar: opening a file, or saving an item, counts as checking this many bytes. */
 const STEP_WEIGHT = 100_000;
@@ -16,12 +18,12 @@ const STEP_WEIGHT = 100_000;
  */
 export async function restore(keeper: Keeper, file: string, transfer: Transfer): Promise<number> {
   const { files } = keeper.device;
-  const zipPath = `${WORK_FOLDER}/restoring.zip`;
+  const zipPath = `${BACKUP_FOLDER}/restoring.zip`;
   try {
-    await files.remove(WORK_FOLDER);
+    await files.remove(BACKUP_FOLDER);
     await files.move(file, zipPath);
     const archive = await Archive.open(files, zipPath);
-    await keeper.library.catchUp();
+    await keeper.library.adoptStrays();
 
     const arrivals: Arrival[] = [];
     const ids = new Set<string>();
@@ -37,7 +39,7 @@ export async function restore(keeper: Keeper, file: string, transfer: Transfer):
     await unpack(keeper, archive, arrivals, transfer);
     return await keeper.library.putAll(arrivals, () => transfer.advance(STEP_WEIGHT));
   } finally {
-    await Promise.allSettled([files.remove(WORK_FOLDER)]);
+    await tidy(files.remove(BACKUP_FOLDER));
   }
 }
 
@@ -59,10 +61,10 @@ async function arrivalOf(
     const size = await device.files.size(to);
     // A file in use never changes under its name. Any other may be half written, as by a killed rewrap of audio.
     const lacking = size === null || (!inUse.has(name) && size !== offered?.size);
-    if (offered && lacking) moves.push({ from: `${WORK_FOLDER}/${item.id}-${name}`, to });
+    if (offered && lacking) moves.push({ from: `${BACKUP_FOLDER}/${item.id}-${name}`, to });
   }
   if (item === old && moves.length === 0) return null;
-  return { item, entry, old, moves, memo: entry ? undefined : await archive.memo(item) };
+  return { item, entry, moves, memo: entry ? undefined : await archive.memo(item) };
 }
 
 /** Checks every byte of the backup, and sets aside the files that the library lacks. */

@@ -1,12 +1,9 @@
 import type { Device } from "@/services/device/device";
-import { CACHE, type FileStore } from "@/services/device/storage";
+import type { FileStore } from "@/services/device/storage";
 import type { Library } from "@/services/library/library";
 import { AppError } from "@/utils/failure";
 import { TimeSlices } from "@/utils/timeSlices";
 import { Refusal } from "./refusal";
-
-/** Holds the last backup, which another app may still be reading, or the files of a restore until they are checked. */
-export const WORK_FOLDER = `${CACHE}/backup`;
 
 /** How much of a file is in memory at once. */
 export const CHUNK_BYTES = 256 * 1024;

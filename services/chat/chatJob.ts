@@ -5,6 +5,7 @@ import { defineJob } from "@/services/jobs/handler";
 import { improvesOn, savedTextOf } from "@/services/jobs/live";
 import { ground } from "@/services/study/grounding";
 import type { Material } from "@/services/study/material";
+import { cutText } from "@/utils/cutText";
 import { changeAnswer, messagesUpTo } from "./turns";
 
 export const chatJob = ({ library, t }: Core, material: Material) =>
@@ -16,7 +17,7 @@ export const chatJob = ({ library, t }: Core, material: Material) =>
         about: chat.about,
         earlier: await messagesUpTo(chat, folder, turn, LIMITS.chatMessages),
       }));
-      const messages = earlier.map(({ role, text }) => ({ role, text: text.slice(0, LIMITS.contextChars) }));
+      const messages = earlier.map(({ role, text }) => ({ role, text: cutText(text, LIMITS.contextChars) }));
       const grounds = about && (await ground(t, material, about, earlier));
       const reading = await call("chat", {
         messages,

@@ -1,16 +1,17 @@
+import { scratchPath } from "@/services/cache";
 import type { Core } from "@/services/core";
-import { CACHE } from "@/services/device/storage";
 import { playSound } from "@/services/narration/playSound";
 import type { Series } from "@/utils/explore/series";
 import { toneOf } from "@/utils/explore/tone";
 import { failAs } from "@/utils/failure";
 import type { Speech } from "@/utils/speech";
+import { tidy } from "@/utils/tidy";
 import { tell } from "./tell";
 
 /** Sounds a series and, if it is heard to its end, says `afterwards`. `ended` comes with the end of the tone. */
 export function playGraph(core: Core, series: Series, afterwards: readonly Speech[]) {
-  const { files, system } = core.device;
-  const path = `${CACHE}/${system.newId()}.wav`;
+  const { files } = core.device;
+  const path = scratchPath(core.device, "wav");
   let stopped = false;
   let cutShort: (() => void) | undefined;
 
@@ -23,7 +24,7 @@ export function playGraph(core: Core, series: Series, afterwards: readonly Speec
   }
 
   return {
-    ended: play().finally(() => files.remove(path)),
+    ended: play().finally(() => tidy(files.remove(path))),
     stop() {
       stopped = true;
       cutShort?.();

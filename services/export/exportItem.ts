@@ -8,6 +8,7 @@ import { textOf } from "@/utils/export/text";
 import { AppError, failAs } from "@/utils/failure";
 import type { ItemRef, ListedKind } from "@/utils/records/items";
 import type { Recording } from "@/utils/records/recording";
+import { tidy } from "@/utils/tidy";
 import { titleOf } from "@/utils/wording";
 import { nextExportFolder } from "./exportFolder";
 import { handoutOf } from "./handoutOf";
@@ -21,7 +22,7 @@ export interface ExportChoice {
   section?: string;
 }
 
-export interface ExportedFile {
+interface ExportedFile {
   path: string;
   type: string;
   /** It is a PDF that could not be tagged. */
@@ -86,7 +87,7 @@ export async function exportItem(
     return kept;
   } finally {
     letSleep();
-    if (!kept) await files.remove(folder);
+    if (!kept) await tidy(files.remove(folder));
   }
 }
 

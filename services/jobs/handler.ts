@@ -22,7 +22,7 @@ export const liveKey = (item: { id: string }, { type, subject, since }: Job) =>
   [item.id, type, subject, since].join("/");
 
 /** One try at a job. */
-export interface Attempt<K extends Kind> {
+interface Attempt<K extends Kind> {
   ref: ItemRef<K>;
   subject: string;
   /** The answer language when the attempt began. */

@@ -7,6 +7,7 @@ import { AppError, failureOf, type Failure } from "@/utils/failure";
 import type { ItemRecord, ItemRef, Kind } from "@/utils/records/items";
 import { dropJob, findJob, isPending } from "@/utils/records/jobs";
 import type { Job } from "@/utils/records/shared";
+import type { CrashGuard } from "./crashGuard";
 import { liveKey, type JobHandler, type Live } from "./handler";
 import { savedTextOf, withEvent } from "./live";
 
@@ -31,8 +32,12 @@ interface Surroundings {
   library: Library;
   callRelay: CallRelay;
   conditions: Watched<Conditions>;
+  crashGuard: CrashGuard;
   answerLanguage(): string;
 }
+
+const pendingIn = (record?: ItemRecord) =>
+  new Map(record?.jobs.filter(isPending).map((job) => [liveKey(record, job), job]));
 
 /** Runs all AI work. It follows the jobs in the library's records, so saving one starts it and dropping one stops it. */
 export class JobQueue {
@@ -47,19 +52,25 @@ export class JobQueue {
     around.library.events.on("saved", (item) => this.follow(item, item));
     around.library.events.on("removed", (ref) => this.follow(ref));
     around.conditions.subscribe(({ foreground }) => {
-      if (!foreground) for (const task of this.tasks.values()) task.backgrounded = true;
+      for (const task of foreground ? [] : this.tasks.values()) {
+        task.backgrounded = true;
+        around.crashGuard.clear(task.key);
+      }
       this.advance();
     });
   }
 
   /** Starts running jobs, beginning with those that the last launch left. */
   async start(handlers: Record<Job["type"], JobHandler>): Promise<void> {
-    this.handlers = handlers;
-    const { library } = this.around;
+    const { library, crashGuard } = this.around;
     const unfinished = library.catalog.all().filter((entry) => entry.unfinished);
-    for (const record of await library.records(unfinished)) {
-      if (record && library.catalog.get(record.id)?.revision === record.revision) this.follow(record, record);
+    const records = (await library.records(unfinished)).filter((record) => record !== null);
+    await crashGuard.watch(records.flatMap((record) => [...pendingIn(record).keys()]));
+    for (const record of records) {
+      if (library.catalog.get(record.id)?.revision === record.revision) this.follow(record, record);
     }
+    this.handlers = handlers;
+    this.advance();
   }
 
   /** Ends a job as failed, keeping the text that came. */
@@ -72,7 +83,7 @@ export class JobQueue {
   }
 
   private follow({ id }: ItemRef, record?: ItemRecord): void {
-    const wanted = new Map(record?.jobs.filter(isPending).map((job) => [liveKey(record, job), job]));
+    const wanted = pendingIn(record);
     for (const task of this.tasks.values()) {
       if (task.record.id === id && !wanted.has(task.key)) this.forget(task);
     }
@@ -85,6 +96,7 @@ export class JobQueue {
 
   private forget(task: Task): void {
     this.tasks.delete(task.key);
+    this.around.crashGuard.clear(task.key);
     clearTimeout(task.timer);
     task.controller?.abort();
     this.show(task, undefined);
@@ -112,6 +124,7 @@ export class JobQueue {
     const show = (next: Live) => !signal.aborted && this.show(task, (live = next));
     show(live);
     try {
+      await this.around.crashGuard.admit(task.key);
       const store = await handler.run({
         ref: { kind: task.record.kind, id: task.record.id },
         subject,
@@ -152,6 +165,7 @@ export class JobQueue {
       return false;
     }
     task.controller = undefined;
+    this.around.crashGuard.clear(task.key);
     this.show(task, undefined);
     this.advance();
     return true;
@@ -160,13 +174,16 @@ export class JobQueue {
   private async fail(task: Task, failure: Failure, live?: Live): Promise<void> {
     const { type, subject } = task.job;
     const partial = live?.blocks.length ? savedTextOf({ ...live, truncated: true }, live.language) : null;
-    const [saved] = await Promise.allSettled([
-      this.save(task, async (item, folder) => {
+    const saveWith = (keep?: Change<Kind>) =>
+      this.save(task, (item, folder) => {
         item.jobs = item.jobs.map((job) => (liveKey(item, job) === task.key ? { ...job, failure } : job));
-        await this.handlers?.[type].keep?.(subject, partial)(item, folder);
-      }),
-    ]);
-    if (saved.status === "fulfilled") return this.events.emit("ended", saved.value, task.job, failure);
+        return keep?.(item, folder);
+      });
+    // Keeping the text can fail for good, as in a damaged chat. The job must end even so.
+    const saved = await saveWith(this.handlers?.[type].keep?.(subject, partial))
+      .catch(() => saveWith())
+      .catch(() => null);
+    if (saved) return this.events.emit("ended", saved, task.job, failure);
     if (this.tasks.get(task.key) !== task) return;
     this.unsaved.setState({ [task.key]: failure });
     this.forget(task);

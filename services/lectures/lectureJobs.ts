@@ -5,13 +5,14 @@ import type { Core } from "@/services/core";
 import { defineJob } from "@/services/jobs/handler";
 import { improvesOn, savedTextOf } from "@/services/jobs/live";
 import { pathOf, type Folder } from "@/services/library/folder";
-import type { Change } from "@/services/library/library";
+import type { Change, Library } from "@/services/library/library";
 import { AppError, failureOf } from "@/utils/failure";
 import { timedText } from "@/utils/lectures/timedText";
 import type { ItemRef } from "@/utils/records/items";
 import { addJob } from "@/utils/records/jobs";
 import { summaryOf, type Recording } from "@/utils/records/recording";
 import { savedTextSchema, type SavedText } from "@/utils/records/shared";
+import { tidy } from "@/utils/tidy";
 
 /** The old transcript stays until the new one has come. Without a language, the relay listens for it. */
 export const transcribeAgain = ({ library }: Core, ref: ItemRef<"recording">, language?: string) =>
@@ -20,14 +21,23 @@ export const transcribeAgain = ({ library }: Core, ref: ItemRef<"recording">, la
     addJob(recording, "transcribe");
   });
 
+/** On a full disk the status cannot be saved, and the upload should go all the same. */
+const mark = (library: Library, ref: ItemRef<"recording">, status: Recording["status"]) =>
+  tidy(library.update(ref, (recording) => void (recording.status = status)));
+
+/** No upload outlives the app. Call it before the jobs start, since they may have to wait for a connection. */
+export async function forgetUploads({ library }: Core): Promise<void> {
+  const entries = library.catalog.shelves.getState().recording.filter(({ unfinished }) => unfinished);
+  for (const record of await library.records(entries)) {
+    if (record?.status === "transcribing") await mark(library, record, "saved");
+  }
+}
+
 export const transcribeJob = ({ library }: Core) =>
   defineJob<"recording">({
     atOnce: 2,
     async run({ ref, language, call }) {
-      // On a full disk the status cannot be saved, and the upload should go all the same.
-      const mark = (status: Recording["status"]) =>
-        Promise.allSettled([library.update(ref, (recording) => void (recording.status = status))]);
-      await mark("transcribing");
+      await mark(library, ref, "transcribing");
       const { audioPath, body } = await library.load(ref);
       if (body.audioRemoved) throw new AppError("gone");
       try {
@@ -43,7 +53,7 @@ export const transcribeJob = ({ library }: Core) =>
         };
       } catch (error) {
         // The job may now wait for a connection. One that was stopped has been replaced or deleted.
-        if (failureOf(error).error !== "stopped") void mark("saved");
+        if (failureOf(error).error !== "stopped") void mark(library, ref, "saved");
         throw error;
       }
     },

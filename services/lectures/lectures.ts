@@ -8,6 +8,5 @@ export function createLectures(core: Core) {
     recorder,
     jobs: { transcribe: transcribeJob(core), summarize: summarizeJob(core) },
     recover: () => recorder.recover(),
-    abandon: () => recorder.abandon(),
   };
 }

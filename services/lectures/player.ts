@@ -6,7 +6,7 @@ import { pathOf } from "@/services/library/folder";
 import type { Performer } from "@/services/narration/narrator";
 import { seekableCopy } from "./seekable";
 
-export interface PlayerState {
+interface PlayerState {
   positionSec: number;
   playing: boolean;
   rate: number;

@@ -14,7 +14,9 @@ export class Takes {
     private readonly core: Core,
     readonly ref: ItemRef<"recording">,
     private open: Take | undefined,
-  ) {}
+  ) {
+    if (open) core.library.claim(ref, open.path);
+  }
 
   status() {
     return this.open?.status();
@@ -24,6 +26,7 @@ export class Takes {
   async change(next?: Take): Promise<void> {
     const last = this.open;
     this.open = next;
+    if (next) this.core.library.claim(this.ref, next.path);
     if (!last) return;
     // What a take wrote before it failed is still good.
     await Promise.allSettled([last.stop()]);

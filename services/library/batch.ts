@@ -1,20 +1,19 @@
 import { z } from "zod";
-import type { Device } from "@/services/device/device";
 import { parseJson } from "@/utils/json";
 import { serialize } from "@/utils/records/format";
-import { filesOf, type Item } from "@/utils/records/items";
+import type { Item } from "@/utils/records/items";
+import { tidy } from "@/utils/tidy";
+import { discard, type Storage } from "./discard";
 import { entryOf, type Entry } from "./entries";
 import { folderOf, itemFileName, pathOf } from "./folder";
 import { memoKey } from "./memos";
-
-type Storage = Pick<Device, "files" | "keyValue">;
+import { newTag } from "./sweep";
 
 /** An item that is saved with many others, as one. */
 export interface Arrival {
   item: Item;
-  /** What the library had under its id when it was prepared. `old` is missing if that was damaged. */
+  /** What the library had under its id when it was prepared. */
   entry?: Entry;
-  old?: Item;
   /** Its files that are not in the library yet. */
   moves: { from: string; to: string }[];
   /** As it is stored. */
@@ -40,9 +39,12 @@ export async function saveBatch(
   if (given.length === 0) return [];
   const { files, keyValue } = storage;
   const arrivals = given.map(withRevision);
+  // These have the library sweep away the files of the copies that are replaced.
+  const tags = arrivals.flatMap(({ entry }) => (entry ? newTag(storage, entry) : []));
   try {
     await keyValue.setItem(MARK, "1");
-    await files.write(JOURNAL, JSON.stringify(joined(arrivals.map(addedBy))));
+    await files.write(JOURNAL, JSON.stringify(joined([...arrivals.map(addedBy), { keys: [], paths: tags }])));
+    for (const tag of tags) await files.write(tag, "");
     for (const { item, moves, memo } of arrivals) {
       const { body, ...record } = item;
       for (const { from, to } of moves) await files.move(from, to);
@@ -56,24 +58,26 @@ export async function saveBatch(
     await undoBatch(storage, await keyValue.getAllKeys());
     throw error;
   }
-  // If this fails, space is wasted, but the batch is saved.
-  await Promise.allSettled([
-    discard(storage, joined([{ keys: [MARK], paths: [] }, ...arrivals.map(replacedBy)])),
-  ]);
+  await tidy(keyValue.multiRemove([MARK, ...arrivals.flatMap(({ entry }) => entry?.key ?? [])]));
   return arrivals.map(({ item }) => item);
 }
 
 /** Takes back a batch that was interrupted, if these keys show one. */
 export async function undoBatch(storage: Storage, keys: readonly string[]): Promise<boolean> {
   if (!keys.includes(MARK)) return false;
-  const { files, keyValue } = storage;
-  // With no journal the batch was saved, and with half of one it had not begun.
-  const text = (await files.size(JOURNAL)) ? await files.readText(JOURNAL) : "";
-  const journal = journalSchema.safeParse(parseJson(text)).data;
-  if (journal) await discard(storage, journal);
-  await files.remove(JOURNAL);
-  await keyValue.multiRemove([MARK]);
+  await discard(storage, await readJournal(storage));
+  await discard(storage, { paths: [JOURNAL], keys: [MARK] });
   return true;
+}
+
+/** The keys that `undoBatch` would remove. */
+export const keysOfBatch = async (storage: Storage, keys: readonly string[]) =>
+  keys.includes(MARK) ? (await readJournal(storage)).keys : [];
+
+/** With no journal the batch was saved, and with half of one it had not begun. */
+async function readJournal({ files }: Storage): Promise<Journal> {
+  const text = (await files.size(JOURNAL)) ? await files.readText(JOURNAL) : "";
+  return journalSchema.safeParse(parseJson(text)).data ?? joined([]);
 }
 
 const itemPath = (item: Item) => pathOf(item, itemFileName(item.revision));
@@ -89,18 +93,7 @@ const addedBy = ({ item, entry, moves, memo }: Arrival): Journal => ({
   paths: entry ? [itemPath(item), ...moves.map(({ to }) => to)] : [folderOf(item)],
 });
 
-function replacedBy({ item, entry, old }: Arrival): Journal {
-  const kept = new Set(filesOf(item));
-  const names = old ? [itemFileName(old.revision), ...filesOf(old).filter((name) => !kept.has(name))] : [];
-  return { keys: entry ? [entry.key] : [], paths: names.map((name) => pathOf(item, name)) };
-}
-
 const joined = (parts: Journal[]): Journal => ({
   keys: parts.flatMap(({ keys }) => keys),
   paths: parts.flatMap(({ paths }) => paths),
 });
-
-async function discard({ files, keyValue }: Storage, { keys, paths }: Journal): Promise<void> {
-  if (keys.length > 0) await keyValue.multiRemove(keys);
-  for (const path of paths) await files.remove(path);
-}

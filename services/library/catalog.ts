@@ -2,7 +2,7 @@ import { createStore } from "zustand/vanilla";
 import { KINDS, type Kind } from "@/utils/records/items";
 import { parseKey, type Entry } from "./entries";
 
-export type Shelves = { readonly [K in Kind]: readonly Entry<K>[] };
+type Shelves = { readonly [K in Kind]: readonly Entry<K>[] };
 
 const newestFirst = (a: Entry, b: Entry) => b.order - a.order || (a.id < b.id ? -1 : 1);
 

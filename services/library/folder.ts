@@ -11,11 +11,12 @@ export const pathOf = (ref: ItemRef, name: string) => `${folderOf(ref)}/${name}`
 
 /** The file that holds the whole item, so that its folder is enough to bring it back. */
 export const itemFileName = (revision: number) => `item-${revision}.json`;
+export const UNFINISHED_FILE = "item.part";
 export const revisionOfFile = (name: string) => Number(/^item-(\d+)\.json$/.exec(name)?.[1] ?? 0);
 
 /** An item's files. Each is written once, under a new name, so a kill never leaves a named file half written. */
 export class Folder {
-  /** The names written through this object, for undoing a save that fails. */
+  /** The names written through this object, so that a save can remove those that its item does not keep. */
   readonly added: string[] = [];
 
   constructor(

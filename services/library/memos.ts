@@ -10,7 +10,7 @@ const memoSchema = z.object({
   playedSec: z.number().optional(),
   draft: z.string().optional(),
 });
-export type Memo = z.infer<typeof memoSchema>;
+type Memo = z.infer<typeof memoSchema>;
 
 /** Holds the draft of a chat that has no message yet. */
 export const NEW_CHAT = "new-chat";

@@ -1,7 +1,7 @@
 import type { Core } from "@/services/core";
 
 /** The course that the lists show, unless it has been deleted. */
-export function selectedCourse({ settings, library }: Pick<Core, "settings" | "library">): string | null {
+function selectedCourse({ settings, library }: Pick<Core, "settings" | "library">): string | null {
   const { courseId } = settings.state.getState();
   return courseId && library.catalog.get(courseId) ? courseId : null;
 }

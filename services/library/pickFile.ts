@@ -1,6 +1,7 @@
+import { scratchPath } from "@/services/cache";
 import type { Device } from "@/services/device/device";
-import { CACHE } from "@/services/device/storage";
 import { AppError, failAs } from "@/utils/failure";
+import { tidy } from "@/utils/tidy";
 
 /**
  * Lets the student choose a file, and hands it to `keep` with its name less the extension. Whatever `keep` does not
@@ -14,12 +15,12 @@ export async function pickFile<Result>(
   const picked = await documents.pick(types);
   if (!picked) return null;
   const [, name = picked.name, extension = "bin"] = /^(.+)\.(\w{1,5})$/.exec(picked.name) ?? [];
-  const path = `${CACHE}/${system.newId()}.${extension.toLowerCase()}`;
+  const path = scratchPath({ system }, extension.toLowerCase());
   try {
     await files.bringIn(picked.uri, path).catch(failAs("save_failed"));
     if (((await files.size(path)) ?? 0) > maxBytes) throw new AppError("too_large");
     return await keep({ path, name });
   } finally {
-    await files.remove(path);
+    await tidy(files.remove(path));
   }
 }

@@ -1,45 +1,71 @@
-import type { Device } from "@/services/device/device";
+import { z } from "zod";
+import { EXPORTS_FOLDER } from "@/services/cache";
 import { CACHE } from "@/services/device/storage";
-import { undoBatch } from "./batch";
+import { parseJson } from "@/utils/json";
+import { keysOfBatch, undoBatch } from "./batch";
+import { discard, type Storage } from "./discard";
 import { parseKey, type Entry } from "./entries";
 import { folderOf } from "./folder";
 import { memoKey } from "./memos";
-
-type Storage = Pick<Device, "files" | "keyValue">;
 
 // Removing takes several writes. A mark goes first, so that the next launch finishes what a kill interrupts, and
 // does not adopt the files that are left.
 const REMOVING = "removing>";
 const WIPING = "wiping";
 
-export const markRemoved = ({ keyValue }: Storage, entry: Entry) =>
-  keyValue.setItem(REMOVING + entry.key, "1");
+const pathsSchema = z.array(z.string()).catch([]);
 
-export async function finishRemoval({ files, keyValue }: Storage, entry: Entry): Promise<void> {
-  await keyValue.multiRemove([entry.key, memoKey(entry.id)]);
-  await files.remove(folderOf(entry));
-  await keyValue.multiRemove([REMOVING + entry.key]);
+const markedIn = (keys: readonly string[]) =>
+  keys.flatMap((key) => (key.startsWith(REMOVING) && parseKey(key.slice(REMOVING.length))) || []);
+
+export const isWiping = (keys: readonly string[]) => keys.includes(WIPING);
+
+/** `outside` is any files that the item has outside its folder. */
+export const markRemoved = ({ keyValue }: Storage, entry: Entry, outside: string[]) =>
+  keyValue.setItem(REMOVING + entry.key, JSON.stringify(outside));
+
+/** An exported copy may be of this item, and a save may have failed to remove an earlier record, so those go too. */
+export async function finishRemoval(storage: Storage, entry: Entry, outside: string[]): Promise<void> {
+  const { id } = entry;
+  const records = (await storage.keyValue.getAllKeys()).filter(
+    (key) => key.includes(id) && parseKey(key)?.id === id,
+  );
+  await discard(storage, {
+    paths: [folderOf(entry), ...outside, EXPORTS_FOLDER],
+    keys: [memoKey(id), ...records],
+  });
+  await storage.keyValue.multiRemove([REMOVING + entry.key]);
 }
 
 export const markWiped = ({ keyValue }: Storage) => keyValue.setItem(WIPING, "1");
 
-export async function finishWipe({ files, keyValue }: Storage): Promise<void> {
-  for (const name of await files.list("")) await files.remove(name);
-  for (const name of await files.list(CACHE)) await files.remove(`${CACHE}/${name}`);
-  const keys = (await keyValue.getAllKeys()).filter((key) => key !== WIPING);
-  if (keys.length > 0) await keyValue.multiRemove(keys);
+export async function finishWipe(storage: Storage): Promise<void> {
+  const { files, keyValue } = storage;
+  await discard(storage, {
+    paths: [...(await files.list("")), ...(await files.list(CACHE)).map((name) => `${CACHE}/${name}`)],
+    keys: (await keyValue.getAllKeys()).filter((key) => key !== WIPING),
+  });
   await keyValue.multiRemove([WIPING]);
 }
 
 /** Finishes every removal that was marked, that of an interrupted batch too, and resolves with the keys that are left. */
 export async function finishRemovals(storage: Storage): Promise<readonly string[]> {
-  const keys = await storage.keyValue.getAllKeys();
-  if (keys.includes(WIPING)) return finishWipe(storage).then(() => []);
-  const undone = await undoBatch(storage, keys);
-  const marks = keys.filter((key) => key.startsWith(REMOVING));
-  for (const entry of marks.flatMap((mark) => parseKey(mark.slice(REMOVING.length)) ?? [])) {
-    await storage.keyValue.multiRemove([entry.key, ...keys.filter((key) => parseKey(key)?.id === entry.id)]);
-    await finishRemoval(storage, entry);
+  const { keyValue } = storage;
+  const keys = await keyValue.getAllKeys();
+  if (isWiping(keys)) return finishWipe(storage).then(() => []);
+  const marked = markedIn(keys);
+  for (const entry of marked) {
+    const outside = parseJson((await keyValue.getItem(REMOVING + entry.key)) ?? "");
+    await finishRemoval(storage, entry, pathsSchema.parse(outside));
   }
-  return undone || marks.length > 0 ? storage.keyValue.getAllKeys() : keys;
+  return (await undoBatch(storage, keys)) || marked.length > 0 ? keyValue.getAllKeys() : keys;
+}
+
+/** For a launch that cannot write: the keys, less the records that `finishRemovals` will take away. */
+export async function keysDespiteRemovals(storage: Storage): Promise<readonly string[]> {
+  const keys = await storage.keyValue.getAllKeys();
+  if (isWiping(keys)) return [WIPING];
+  const removed = new Set<string | undefined>(markedIn(keys).map(({ id }) => id));
+  const undone = new Set(await keysOfBatch(storage, keys));
+  return keys.filter((key) => !undone.has(key) && !removed.has(parseKey(key)?.id));
 }

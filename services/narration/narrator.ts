@@ -15,6 +15,9 @@ export interface Performer {
 /** Of the announcements that waited through a long reading, only the last few are still news. */
 const HELD_ANNOUNCEMENTS = 3;
 
+/** How long one touch can take to end a reading and then start the next sound, as when it opens another screen. */
+const SAME_TOUCH_MS = 1000;
+
 /** Decides who is heard. The app's voice, the screen reader's announcements and the player never overlap. */
 export class Narrator {
   /** While a lecture is recorded, the app's voice says nothing unasked. */
@@ -25,6 +28,8 @@ export class Narrator {
   private readonly saying = new Set<string>();
   private readonly announcing = new Set<Promise<void>>();
   private held: { text: string; topic: string }[] = [];
+  /** When the end of a turn last let announcements out. */
+  private releasedAt = -Infinity;
 
   constructor(
     private readonly device: Pick<Device, "screenReader" | "conditions">,
@@ -73,7 +78,7 @@ export class Narrator {
     this.hush();
     this.performer = performer;
     if (last !== performer) last?.dismiss();
-    if (asked) this.dropMessages();
+    if (asked) this.dropMessages({ announcements: Date.now() - this.releasedAt > SAME_TOUCH_MS });
     this.proceed();
   }
 
@@ -82,6 +87,7 @@ export class Narrator {
     this.hush();
     this.performer = undefined;
     performer.dismiss();
+    if (this.held.length > 0) this.releasedAt = Date.now();
     this.proceed();
   }
 
@@ -89,7 +95,7 @@ export class Narrator {
   silence(): boolean {
     const sounding = this.performer !== undefined || this.saying.size > 0;
     this.held = [];
-    this.dropMessages();
+    this.dropMessages({ announcements: true });
     if (this.performer) this.end(this.performer);
     return sounding;
   }
@@ -100,11 +106,11 @@ export class Narrator {
     this.performer?.hush();
   }
 
-  /** The screen reader needs no stopping: the touch that asked for this has already silenced it. */
-  private dropMessages(): void {
+  /** The screen reader needs no stopping: the touch that asked for this has silenced all that came before it. */
+  private dropMessages({ announcements }: { announcements: boolean }): void {
     if (this.saying.size > 0) this.voice.stop();
     this.saying.clear();
-    this.announcing.clear();
+    if (announcements) this.announcing.clear();
   }
 
   private proceed(): void {

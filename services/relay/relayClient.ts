@@ -10,7 +10,7 @@ import { AppError, type Failure } from "@/utils/failure";
 import { parseJson } from "@/utils/json";
 import type { UsageCounter } from "./usageCounter";
 
-export interface CallOptions {
+interface CallOptions {
   /** The path of the picture, recording or document to send. */
   file?: string;
   signal: AbortSignal;

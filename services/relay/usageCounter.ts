@@ -5,6 +5,7 @@ import { LIMITS } from "@/contract/limits";
 import type { KeyValueStore } from "@/services/device/storage";
 import type { Watched } from "@/services/device/system";
 import { deserialize, serialize } from "@/utils/records/format";
+import { tidy } from "@/utils/tidy";
 
 const KEY = "usage";
 
@@ -35,7 +36,7 @@ export async function openUsageCounter(keyValue: KeyValueStore): Promise<UsageCo
     mirror({ left, resetsAt }) {
       state.setState({ date: utcDay(Date.parse(resetsAt) - 1), aiRequests: LIMITS.dailyRequests - left });
       // The next answer brings the figure again, so a failed write loses nothing.
-      void Promise.allSettled([keyValue.setItem(KEY, serialize(state.getState()))]);
+      void tidy(keyValue.setItem(KEY, serialize(state.getState())));
     },
     forget: () => state.setState(NONE),
   };

@@ -1,6 +1,7 @@
 import { LIMITS } from "@/contract/limits";
 import type { Core } from "@/services/core";
 import { defineJob } from "@/services/jobs/handler";
+import { cutText } from "@/utils/cutText";
 import { AppError } from "@/utils/failure";
 import type { QuizCard } from "@/utils/records/cards";
 import type { SourceRef } from "@/utils/records/grounding";
@@ -25,7 +26,7 @@ export const quizJob = (core: Core, material: Material) =>
       const passages = plan.map((stretch, id) => ({
         id,
         label: stretch.excerpts[0] ? labelOf(t, stretch.excerpts[0]) : "",
-        text: stretchText(stretch).slice(0, LIMITS.materialChars),
+        text: cutText(stretchText(stretch), LIMITS.materialChars),
         cards: stretch.cards,
       }));
       const quiz = await call("quiz", { passages, language });

@@ -1,6 +1,7 @@
 import { toByteArray } from "base64-js";
 import type { StreamEvent } from "@/contract/events";
 import { rangesOf } from "@/contract/pageRanges";
+import type { DocumentResult } from "@/contract/results";
 import type { Core } from "@/services/core";
 import { defineJob } from "@/services/jobs/handler";
 import { savedTextOf } from "@/services/jobs/live";
@@ -26,22 +27,21 @@ export const readDocumentJob = (core: Core, passwords: Passwords) =>
       const opened = source.pageCount !== null;
       if (opened && wanted.length === 0) return () => undefined;
 
-      const saves: Promise<PromiseSettledResult<unknown>[]>[] = [];
-      const onEvent = (event: StreamEvent) => {
-        const change = changeFor(core, event, language);
-        if (change) saves.push(Promise.allSettled([core.library.update(ref, change)]));
-      };
+      const saves: Promise<unknown>[] = [];
       const range = opened
         ? { pages: rangesOf(wanted.flatMap((page) => page.number ?? [])) }
         : { maxRequests: UNASKED_REQUESTS };
       const request = { language, password: passwords.get(ref.id), ...range };
-      const { pageCount, requestsNeeded } = await call("readDocument", request, {
-        file: pathOf(ref, source.file),
-        onEvent,
+      const { pageCount, requestsNeeded } = await new Promise<DocumentResult>((resolve, reject) => {
+        const onEvent = (event: StreamEvent) => {
+          const change = changeFor(core, event, language);
+          // The first save that fails ends the job, or the rest would be paid for with nowhere to go.
+          if (change) saves.push(core.library.update(ref, change).catch(reject));
+        };
+        call("readDocument", request, { file: pathOf(ref, source.file), onEvent })
+          .finally(() => Promise.all(saves))
+          .then(resolve, reject);
       });
-      if ((await Promise.all(saves)).flat().some(({ status }) => status === "rejected")) {
-        throw new AppError("save_failed");
-      }
       return ({ body }) => {
         body.source = { ...source, pageCount, requestsNeeded: requestsNeeded ?? source.requestsNeeded };
       };

@@ -5,6 +5,7 @@ import type { Core } from "@/services/core";
 import { defineJob } from "@/services/jobs/handler";
 import { improvesOn, savedTextOf } from "@/services/jobs/live";
 import { pathOf, type Folder } from "@/services/library/folder";
+import { cutText } from "@/utils/cutText";
 import { AppError } from "@/utils/failure";
 import { pageOf, type Capture } from "@/utils/records/capture";
 import { savedTextSchema, type SavedText } from "@/utils/records/shared";
@@ -21,7 +22,7 @@ const questionOf = ({ body }: Capture, id: string) => found(body.questions.find(
 const textIn = (folder: Folder, name: string | null) =>
   name ? folder.read(name, savedTextSchema).catch(() => null) : null;
 
-const asContext = (text: SavedText | null) => plainText(text?.blocks ?? []).slice(0, LIMITS.contextChars);
+const asContext = (text: SavedText | null) => cutText(plainText(text?.blocks ?? []), LIMITS.contextChars);
 
 function titleFrom({ blocks }: SavedText): string {
   // A description opens by naming the kind of material, and the page's own words come after that.

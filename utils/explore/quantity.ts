@@ -1,4 +1,5 @@
 import type { Phrase } from "@/contract/blocks";
+import { plainDigits } from "@/utils/digits";
 
 /** A cell's number, before it is known what its points and commas mean. */
 export interface Quantity {
@@ -9,8 +10,6 @@ export interface Quantity {
 }
 
 const SUPERSCRIPTS = "⁰¹²³⁴⁵⁶⁷⁸⁹";
-/** Arabic-Indic, Persian, Devanagari, Bengali, Tamil, Thai and full-width. */
-const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xbe6, 0xe50, 0xff10];
 
 const BLANK = /^(?:[-—.…? ]*|n\/?a|n\.a\.)$/i;
 const ROUGHLY =
@@ -46,16 +45,9 @@ function asWritten({ text, formulas = [] }: Phrase): string {
   );
 }
 
-function plainDigit(digit: string): string {
-  const code = digit.charCodeAt(0);
-  const zero = ZEROS.find((first) => code >= first && code < first + 10);
-  return zero ? String(code - zero) : digit;
-}
-
 const plain = (written: string) =>
-  written
+  plainDigits(written)
     .replace(/[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g, "")
-    .replace(/[\u0660-\uff19]/g, plainDigit)
     .replace(/⁻?[⁰¹²³⁴-⁹]+/g, "^$&")
     .replace(/[⁰¹²³⁴-⁹]/g, (digit) => String(SUPERSCRIPTS.indexOf(digit)))
     .replace(/[−–‐‑－⁻]/g, "-")

@@ -55,7 +55,6 @@ const visionQaSchema = z.object({
   status: z.enum(["pending", "answered", "failed"]),
   createdAt: momentSchema,
 });
-export type VisionQa = z.infer<typeof visionQaSchema>;
 
 const sourceSchema = z.object({
   file: fileSchema,

@@ -22,7 +22,6 @@ const summarySchema = z.object({
   text: fileSchema,
   createdAt: momentSchema,
 });
-export type Summary = z.infer<typeof summarySchema>;
 
 /** The microphone was taken away `at` seconds into the audio, as by a call, and `seconds` of the lecture were missed. */
 const interruptionSchema = z.object({ at: z.number(), seconds: z.number() });

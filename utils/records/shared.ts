@@ -13,7 +13,7 @@ export const fileSchema = z.string().regex(/^[\w-]+\.\w+$/);
  * AI work that an item is owed. It lives in the item's record, so one write saves both, and it is backed up and
  * deleted with it. A job that failed stays, with its failure, until it is asked for again.
  */
-export const jobSchema = z.object({
+const jobSchema = z.object({
   type: z.enum(["describe", "doubleCheck", "ask", "readDocument", "transcribe", "summarize", "chat", "quiz"]),
   /** Which page, question, style or message. */
   subject: z.string(),

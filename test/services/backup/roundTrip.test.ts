@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { zipSync } from "fflate";
 import { createHash } from "node:crypto";
-import { clearLeftovers } from "@/services/backup/backups";
+import { clearLeftovers } from "@/services/cache";
 import { CHUNK_BYTES } from "@/services/backup/transfer";
 import { itemFileName, pathOf } from "@/services/library/folder";
 import { launch, relaunch } from "@/test/support/launch";
@@ -87,9 +87,9 @@ test("a backup leaves out the recording that is being made, and counts what is d
 test("a backup stays for the app that it was shared with, and is cleared two days later", async () => {
   const app = await launchSample();
   const { path } = await backupOf(app);
-  await clearLeftovers(app);
+  await clearLeftovers(app.device.files);
   expect(app.storage.files.has(path)).toBe(true);
   jest.useFakeTimers({ now: Date.now() + 50 * 3_600_000 });
-  await clearLeftovers(app).finally(jest.useRealTimers);
+  await clearLeftovers(app.device.files).finally(jest.useRealTimers);
   expect(app.storage.files.has(path)).toBe(false);
 });

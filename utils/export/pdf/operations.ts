@@ -1,5 +1,5 @@
 /** One step of a page's content stream. Its operands are between `start` and the operator, which ends at `end`. */
-export interface Operation {
+interface Operation {
   operator: string;
   start: number;
   end: number;
