@@ -9,13 +9,13 @@ export function numberedFrames(from, to) {
   return bytes;
 }
 
-/** The numbers of the frames in an m4a file, as runs: `[[0, 430]]` is frames 0 to 429, each once and in order. */
-export function frameRuns(m4a) {
-  const start = m4a.indexOf("mdat") - 4;
-  const end = start + m4a.readUInt32BE(start);
+/** The numbers of the frames in an m4a or ADTS file, as runs: `[[0, 430]]` is frames 0 to 429, once and in order. */
+export function frameRuns(bytes) {
+  const box = bytes.indexOf("mdat") - 4;
+  const [start, end, step] = box < 0 ? [7, bytes.length, 11] : [box + 8, box + bytes.readUInt32BE(box), 4];
   const runs = [];
-  for (let at = start + 8; at < end; at += 4) {
-    const number = m4a.readUInt32BE(at);
+  for (let at = start; at < end; at += step) {
+    const number = bytes.readUInt32BE(at);
     if (runs.at(-1)?.[1] === number) runs.at(-1)[1] += 1;
     else runs.push([number, number + 1]);
   }

@@ -5,7 +5,8 @@ const MB = 1024 * 1024;
  *
  * `connect()` gives one launch's view of them. `sabotage(n, how)` spoils that launch's nth write from now: "fail"
  * rejects it alone, "full" rejects it and every later write that needs space, and "kill" ends the launch there, so
- * that none of its calls ever returns. A file that is being written is left half written.
+ * that none of its calls ever returns. The spoiled write is left half done: half of a file is written, half of a
+ * folder or of a list of keys is removed, and a move has only deleted what was in its way.
  */
 export class FakeStorage {
   keys = new Map();
@@ -21,6 +22,11 @@ export class FakeStorage {
     return new Promise((sprung) => (this.trap = { at: this.writes + nth, how, sprung }));
   }
 
+  /** The same phone at this moment, with no trap set. */
+  clone() {
+    return Object.assign(new FakeStorage(), { keys: new Map(this.keys), files: new Map(this.files) });
+  }
+
   connect() {
     const launch = { dead: false };
     const never = () => new Promise(() => undefined);
@@ -28,11 +34,11 @@ export class FakeStorage {
       (read) =>
       async (...args) =>
         launch.dead ? never() : read(...args);
-    const writing = (write, { tear = undefined, frees = false } = {}) =>
+    const writing = (write, { tear = undefined, fits = () => false } = {}) =>
       reading((...args) => {
         const { at, how, sprung } = this.trap ?? {};
         this.writes += 1;
-        if (how === "full" ? this.writes < at || frees : this.writes !== at) return void write(...args);
+        if (how === "full" ? this.writes < at || fits() : this.writes !== at) return void write(...args);
         tear?.(...args);
         sprung();
         launch.dead = how === "kill";
@@ -49,6 +55,10 @@ export class FakeStorage {
     const half = (content) => Buffer.from(content).subarray(0, Math.floor(content.length / 2));
     const append = (path, bytes) =>
       this.files.set(path, Buffer.concat([this.files.get(path) ?? Buffer.alloc(0), bytes]));
+    const everyOther = (names) => names.filter((_, index) => names.length > 1 && index % 2 === 0);
+    const removeKeys = (keys) => keys.forEach((key) => this.keys.delete(key));
+    const removeFiles = (paths) => paths.forEach((path) => this.files.delete(path));
+    const clearWay = (_from, to) => this.files.delete(to);
     const row = (key) => {
       if (Buffer.byteLength(this.keys.get(key) ?? "") > 2 * MB)
         throw new Error("Row too big to fit into CursorWindow");
@@ -65,7 +75,11 @@ export class FakeStorage {
           throw new Error("SQLITE_FULL");
         this.keys.set(key, value);
       }),
-      multiRemove: writing((keys) => keys.forEach((key) => this.keys.delete(key)), { frees: true }),
+      // SQLite needs room for its journal, and iOS for a new manifest.
+      multiRemove: writing(removeKeys, {
+        tear: (keys) => removeKeys(everyOther(keys)),
+        fits: () => this.trap.freed,
+      }),
     };
     const files = {
       readText: reading((path) => stored(path).toString()),
@@ -88,15 +102,23 @@ export class FakeStorage {
       }),
       append: writing(append, { tear: (path, bytes) => append(path, half(bytes)) }),
       remove: writing(
-        (path) => (this.files.has(path) ? [path] : under(path)).forEach((name) => this.files.delete(name)),
-        {
-          frees: true,
+        (path) => {
+          const paths = this.files.has(path) ? [path] : under(path);
+          if (paths.length > 0 && this.writes >= this.trap?.at) this.trap.freed = true;
+          removeFiles(paths);
         },
+        { tear: (path) => removeFiles(everyOther(under(path))), fits: () => true },
       ),
-      copy: writing((from, to) => this.files.set(to, stored(from))),
-      move: writing((from, to) => this.files.set(to, stored(from)).delete(from), { frees: true }),
+      copy: writing((from, to) => this.files.set(to, stored(from)), {
+        tear: (from, to) => this.files.set(to, half(stored(from))),
+      }),
+      move: writing((from, to) => this.files.set(to, stored(from)).delete(from), {
+        tear: clearWay,
+        fits: () => true,
+      }),
       bringIn: writing(
         (uri, to) => this.files.set(to, stored(uri, this.outside)) && this.outside.delete(uri),
+        { tear: clearWay },
       ),
     };
     return { keyValue, files, launch };

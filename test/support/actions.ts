@@ -33,3 +33,8 @@ export async function textsOf(app, item) {
 }
 
 export const listed = (app, kind) => app.library.records(app.library.catalog.shelves.getState()[kind]);
+
+/** Has the file picker give this file next. */
+export function offerFile({ device, storage }, name, content) {
+  device.documents.pick.mockResolvedValueOnce({ uri: storage.offer(content), name });
+}

@@ -1,6 +1,7 @@
 import { zipSync } from "fflate";
 import { MANIFEST_FILE } from "@/services/backup/layout";
 import { Transfer } from "@/services/backup/transfer";
+import { atEveryWrite, FAULTS } from "@/test/support/faults";
 import { launch, relaunch } from "@/test/support/launch";
 import {
   backupOf,
@@ -91,29 +92,23 @@ test("too little space is refused before anything is written", async () => {
   await expect(backupOf(app)).rejects.toMatchObject({ reason: "noSpace" });
 });
 
-test.each(["kill", "full", "fail"])("a restore is all or nothing, with a %s at any write", async (how) => {
+test.each(FAULTS)("a restore is all or nothing, byte for byte, with a %s at any write", async (how) => {
   const whole = await newPhone();
-  const start = whole.storage.writes;
   await restoreInto(whole, zip);
   const outcomes = new Set();
-  for (let nth = 1; nth <= whole.storage.writes - start; nth += 1) {
-    const app = await newPhone();
-    const sprung = app.storage.sabotage(nth, how);
-    const ended = restoreInto(app, zip).then(
-      () => "restored",
-      () => "failed",
-    );
-    const told = await (how === "kill" ? sprung : ended);
-    if (told === "failed") expect(holdings(app)).toEqual(before);
-
-    const next = await relaunch(app);
-    const outcome = shelf(next, "conversation").length === 2 ? "restored" : "failed";
-    expect(outcome).toBe(told ?? outcome);
-    if (outcome === "failed") expect(holdings(next)).toEqual(before);
-    else expect(holdings(next)).toMatchObject(holdings(whole));
-    outcomes.add(outcome);
-  }
-  expect(outcomes).toEqual(new Set(["failed", "restored"]));
+  await atEveryWrite(how, {
+    arrange: newPhone,
+    act: (app) => restoreInto(app, zip),
+    async check(app, ended) {
+      if (ended === "failed") expect(holdings(app)).toEqual(before);
+      const next = await relaunch(app);
+      const outcome = shelf(next, "conversation").length === 2 ? "done" : "failed";
+      expect([outcome, "killed"]).toContain(ended);
+      expect(holdings(next)).toEqual(outcome === "done" ? holdings(whole) : before);
+      outcomes.add(outcome);
+    },
+  });
+  expect(outcomes).toEqual(new Set(["failed", "done"]));
 });
 
 test("a restore that could not be undone at once is undone at the next launch, and later work stays", async () => {

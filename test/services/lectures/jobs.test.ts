@@ -5,6 +5,7 @@ import { removeAudio } from "@/services/lectures/removeAudio";
 import { contentsOf } from "@/services/library/contents";
 import { frameRuns, numberedFrames } from "@/test/fakes/microphone";
 import { paragraph } from "@/test/fakes/relay";
+import { offerFile } from "@/test/support/actions";
 import { launch, relaunch, settled } from "@/test/support/launch";
 import { audioOf, recordingsOf, transcribed } from "@/test/support/lectures";
 
@@ -12,7 +13,7 @@ jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
 
 async function imported(app, name = "Week 3.MP3", content = "sound") {
-  app.device.documents.pick.mockResolvedValueOnce({ uri: app.storage.offer(content), name });
+  offerFile(app, name, content);
   const recording = await importRecording(app);
   await settled();
   return recording;
@@ -106,7 +107,9 @@ test("a style keeps one summary, with the transcript's gaps, and a failed one do
 
 test("an imported ADTS file is made seekable, and one that the phone cannot play is still taken", async () => {
   const app = await launch({ conditions: { online: false } });
-  expect(frameRuns(audioOf(app, await imported(app, "talk.aac", numberedFrames(0, 90))))).toEqual([[0, 90]]);
+  const talk = await imported(app, "talk.aac", numberedFrames(0, 90));
+  expect(talk.audioPath).toMatch(/m4a$/);
+  expect(frameRuns(audioOf(app, talk))).toEqual([[0, 90]]);
   expect(await imported(app, "talk.ogg", "unplayable")).toMatchObject({ status: "saved", durationSec: 0 });
   expect(app.storage.files.size).toBe(4);
 });

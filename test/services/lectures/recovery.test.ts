@@ -1,6 +1,8 @@
 import { Player } from "@/services/lectures/player";
 import { frameRuns, numberedFrames } from "@/test/fakes/microphone";
 import { FakeStorage } from "@/test/fakes/storage";
+import { expectNothingAstray } from "@/test/support/audit";
+import { atEveryWrite, FAULTS } from "@/test/support/faults";
 import { launch, relaunch, settled } from "@/test/support/launch";
 import { audioOf, launchRecording, recordingsOf } from "@/test/support/lectures";
 
@@ -27,41 +29,49 @@ test("after a kill, the audio that reached the disk is recovered, announced and 
   expect(next.relay.last.file.path).toContain(recording.audioPath);
 });
 
-test.each(["kill", "fail", "full"])("no audio is lost or doubled by a %s at any write", async (how) => {
-  let nth = 0;
-  for (let sprung = true; sprung;) {
-    jest.clearAllTimers();
-    const app = await launchRecording(OFFLINE);
-    await app.hear(5);
-    sprung = false;
-    void app.storage.sabotage((nth += 1), how).then(() => (sprung = true));
-    const steps = [
-      () => void app.recorder.pause(),
-      () => void app.recorder.resume(),
-      ...["resumes", "erases", "waits"].flatMap((then) => [
-        () => app.hear(5),
-        () => app.microphone.ring(),
-        () => app.wait(400),
-        () => app.microphone.hangUp(then),
-        () => app.wait(2000),
-      ]),
+async function sitThroughCalls(app) {
+  const steps = [
+    () => void app.recorder.pause(),
+    () => void app.recorder.resume(),
+    ...["resumes", "erases", "waits"].flatMap((then) => [
       () => app.hear(5),
-      () => void app.recorder.stop(),
-    ];
-    for (const step of steps) {
-      if (!app.device.launch.dead) await step();
-      await settled();
-    }
-
-    const next = await relaunch(app, OFFLINE);
-    const recordings = await recordingsOf(next);
-    expect(recordings.map(({ status }) => status)).toEqual(["saved"]);
-    new Player(next, recordings[0].id).play();
+      () => app.microphone.ring(),
+      () => app.wait(400),
+      () => app.microphone.hangUp(then),
+      () => app.wait(2000),
+    ]),
+    () => app.hear(5),
+    () => void app.recorder.stop(),
+  ];
+  for (const step of steps) {
+    if (app.device.launch.dead) return;
+    await step();
     await settled();
-    const [sound] = next.device.audio.sounds;
-    expect([nth, frameRuns(sound.bytes)]).toEqual([nth, [[0, app.microphone.frames]]]);
   }
-  expect(nth).toBeGreaterThan(20);
+}
+
+test.each(FAULTS)("no audio is lost or doubled by a %s at any write", async (how) => {
+  const points = await atEveryWrite(how, {
+    async arrange() {
+      jest.clearAllTimers();
+      const app = await launchRecording(OFFLINE);
+      await app.hear(5);
+      return app;
+    },
+    act: sitThroughCalls,
+    async check(app) {
+      const next = await relaunch(app, OFFLINE);
+      const recordings = await recordingsOf(next);
+      expect(recordings.map(({ status }) => status)).toEqual(["saved"]);
+      new Player(next, recordings[0].id).play();
+      await settled();
+      const [{ path, bytes }] = next.device.audio.sounds;
+      expect(path).toMatch(/m4a$/);
+      expect(frameRuns(bytes)).toEqual([[0, app.microphone.frames]]);
+      await expectNothingAstray(next);
+    },
+  });
+  expect(points).toBeGreaterThan(20);
 });
 
 test("a take that no recording names becomes one", async () => {
