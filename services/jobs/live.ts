@@ -1,5 +1,5 @@
 import type { StreamEvent } from "@/contract/events";
-import { withChunk } from "@/contract/plainText";
+import { plainText, withChunk } from "@/contract/plainText";
 import type { Reading } from "@/contract/results";
 import type { SavedText } from "@/utils/records/shared";
 import type { Live } from "./handler";
@@ -31,4 +31,5 @@ export const savedTextOf = (
 
 /** Whether part of an answer should take the place of what is stored. A whole answer is never given up for it. */
 export const improvesOn = (partial: SavedText, stored: SavedText | null | undefined) =>
-  !stored || (stored.truncated === true && partial.blocks.length >= stored.blocks.length);
+  !stored ||
+  (stored.truncated === true && plainText(partial.blocks).length >= plainText(stored.blocks).length);

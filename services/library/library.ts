@@ -42,7 +42,8 @@ export class Library {
   /** It opens even if nothing can be written. */
   static async open(device: Storage): Promise<Library> {
     const library = new Library(device);
-    const keys = await finishRemovals(device).catch(() => keysDespiteRemovals(device));
+    const stored = await device.keyValue.getAllKeys();
+    const keys = await finishRemovals(device, stored).catch(() => keysDespiteRemovals(device));
     library.wipeOwed = isWiping(keys);
     const replaced = library.catalog.fill(keys);
     if (replaced.length > 0) await tidy(device.keyValue.multiRemove(replaced));
@@ -150,7 +151,7 @@ export class Library {
     // This comes after the listing, so that no folder on it belongs to an item that is half removed.
     await this.inTurn(async () => {
       await this.finishOwedWipe();
-      await finishRemovals(this.device).catch(failAs("save_failed"));
+      await finishRemovals(this.device, await this.device.keyValue.getAllKeys()).catch(failAs("save_failed"));
     });
     let adopted = 0;
     for (const ref of strays) if (await this.inTurn(() => this.items.adopt(ref))) adopted += 1;

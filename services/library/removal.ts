@@ -49,9 +49,8 @@ export async function finishWipe(storage: Storage): Promise<void> {
 }
 
 /** Finishes every removal that was marked, that of an interrupted batch too, and resolves with the keys that are left. */
-export async function finishRemovals(storage: Storage): Promise<readonly string[]> {
+export async function finishRemovals(storage: Storage, keys: readonly string[]): Promise<readonly string[]> {
   const { keyValue } = storage;
-  const keys = await keyValue.getAllKeys();
   if (isWiping(keys)) return finishWipe(storage).then(() => []);
   const marked = markedIn(keys);
   for (const entry of marked) {

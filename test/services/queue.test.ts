@@ -123,6 +123,17 @@ test("a retry that fails keeps the whole answer that was there", async () => {
   expect(await textsOf(app, chat)).toEqual(["First. Second."]);
 });
 
+test("a retry that fails sooner keeps the longer part that was there", async () => {
+  const app = await launch();
+  const chat = await ask(app, "Why?");
+  for (const sentences of [2, 1]) {
+    app.relay.last.stream(TEXT, sentences);
+    await after(app.relay.last.drop());
+    await after(requestJob(app, chat, "chat", "0"));
+  }
+  expect(await textsOf(app, chat)).toEqual(["First. Second."]);
+});
+
 test("a chat sends its last 20 messages, in the answer language", async () => {
   const app = await launch({ settings: { answerLanguage: "fr" } });
   const id = crypto.randomUUID();
