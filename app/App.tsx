@@ -81,10 +81,11 @@ function Shell() {
   return (
     <Directed>
       <StatusBar style={dark ? "light" : "dark"} />
-      <ErrorBoundary FallbackComponent={Crashed}>
-        <Navigation key={installId} />
-      </ErrorBoundary>
-      <Toasts />
+      <Toasts>
+        <ErrorBoundary FallbackComponent={Crashed}>
+          <Navigation key={installId} />
+        </ErrorBoundary>
+      </Toasts>
     </Directed>
   );
 }

@@ -26,6 +26,8 @@ export interface Look {
   readingScale: number;
   boldText: boolean;
   reduceMotion: boolean;
+  /** The screen's. */
+  width: number;
   /** Few letters fit on a line, so things that sit side by side should stack. */
   narrow: boolean;
   /** Few lines fit on the screen, so little should be pinned to it. */
@@ -58,6 +60,7 @@ export function LookProvider({ children }: { children: ReactNode }) {
     const gutter = narrow ? SPACE.sm : SPACE.lg;
     return {
       ...{ colors, gutter, dark, language, fontScale, readingScale, boldText, reduceMotion, narrow, low },
+      width,
       space: SPACE,
       corner: CORNER,
       size: SIZE,
@@ -65,8 +68,22 @@ export function LookProvider({ children }: { children: ReactNode }) {
       column: { alignSelf: "center", width: "100%", maxWidth: SIZE.page, paddingHorizontal: gutter },
       ring: { outlineColor: colors.focusRing, outlineStyle: "solid", outlineWidth: 3, outlineOffset: 2 },
     };
-  }, [contrast, dark, language, fontScale, readingScale, boldText, reduceMotion, narrow, low]);
+  }, [contrast, dark, language, fontScale, readingScale, boldText, reduceMotion, width, narrow, low]);
   return <LookContext value={look}>{children}</LookContext>;
+}
+
+/** One twin for each look, so that styles are not built again for every table. */
+const twins = new WeakMap<Look, Look>();
+
+function turned(look: Look, direction: Look["direction"]): Look {
+  if (direction === look.direction) return look;
+  const twin = twins.get(look) ?? { ...look, direction };
+  twins.set(look, twin);
+  return twin;
+}
+
+export function TurnedLook({ direction, children }: Pick<Look, "direction"> & { children: ReactNode }) {
+  return <LookContext value={turned(useLook(), direction)}>{children}</LookContext>;
 }
 
 /** Makes the hook for a file's styles. They are built once for each look. */

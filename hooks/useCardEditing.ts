@@ -6,19 +6,18 @@ import { SIDES, type QuizCard, type Side } from "@/utils/records/cards";
 import type { SourceRef } from "@/utils/records/grounding";
 import { typedCard } from "@/utils/study/cards";
 import { useAction } from "./useAction";
-import { useSheet, type SheetControl } from "./useSheet";
+import { useSheet } from "./useSheet";
 import { useWords } from "./useWords";
 
 export type CardEditing = ReturnType<typeof useCardEditing>;
 
-/** Adding, editing or deleting one card of an item. Typed text is never given up without a question. */
+/** Adding, editing or deleting one card of an item. */
 export function useCardEditing(source: SourceRef) {
   const services = useServices();
   const { narrator, notices } = services;
   const { t } = useWords();
   const { busy, run } = useAction();
   const form = useSheet();
-  const discarding = useSheet();
   const deleting = useSheet();
   const [card, setCard] = useState<QuizCard | null>(null);
   const [typed, setTyped] = useState(typedCard(null));
@@ -30,22 +29,15 @@ export function useCardEditing(source: SourceRef) {
     if (length === 0) return t(`deck.missing.${side}`);
     return length > LIMITS.typedChars ? t("chat.tooLong", { length, limit: LIMITS.typedChars }) : undefined;
   };
-  const backToForm = (question: SheetControl): SheetControl => ({
-    ...question,
-    open: () => form.close(question.open),
-    close: (then) => question.close(then ?? form.open),
-  });
-
   return {
     card,
     typed,
     busy,
-    form: { ...form, close: () => form.close(changed ? discarding.open : undefined) },
-    discarding: backToForm(discarding),
-    deleting: backToForm(deleting),
+    changed,
+    form,
+    deleting,
     errorOf: (side: Side) => (tried ? faultOf(side) : undefined),
     type: (side: Side, text: string) => setTyped((now) => ({ ...now, [side]: text })),
-    discard: () => setTyped(typedCard(card)),
     /** With null, it opens on a new card. */
     open(chosen: QuizCard | null) {
       setCard(chosen);

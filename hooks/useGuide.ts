@@ -9,7 +9,7 @@ export interface GuideNotice {
   text: string;
 }
 
-/** The voice of an Explore sheet. Its notices are shown in the sheet, because a toast would be drawn under it. */
+/** The voice of an Explore sheet. A notice is shown until the next move. */
 export function useGuide() {
   const services = useServices();
   const cutShort = useRef<() => void>(undefined);

@@ -32,3 +32,21 @@ export function scaledType(name: TypeName, scale: number): { fontSize: number; l
 
 /** How far text may grow in what is pinned to the screen: the header, the tab bar and the dock. */
 export const PINNED_SCALE = 1.5;
+
+/** About how wide bold text is, in ems. East Asian and Tamil letters are wider than the rest. */
+export function emsOf(text: string): number {
+  return text.length * (/[\u2e80-\uffff]/.test(text) ? 1 : /[\u0b80-\u0bff]/.test(text) ? 0.85 : 0.55);
+}
+
+/** Words, in the scripts that put spaces between them. */
+const WORDS = /[^\s\-\u0e00-\u0e7f\u2e80-\uffff]+/g;
+
+/** To keep a word whole, text is never made smaller than body text at 200%. */
+const LEAST_FITTED_SIZE = 2 * TYPE.body.size;
+
+/** The largest scale at which no word of `text` is wider than `width`. */
+export function fittingScale(name: TypeName, text: string, width: number): number {
+  const widest = Math.max(1, ...(text.match(WORDS) ?? []).map(emsOf));
+  const { size } = TYPE[name];
+  return 1 + (Math.max(width / widest, LEAST_FITTED_SIZE) - size) / Math.min(size, TYPE.reading.size);
+}

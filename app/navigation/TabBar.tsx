@@ -3,7 +3,10 @@ import { Platform, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/common/AppText";
 import { Control } from "@/components/common/Control";
 import { Icon } from "@/components/common/Icon";
-import { stylesFor } from "@/context/look";
+import { RecorderStrip } from "@/components/lectures/RecorderClock";
+import { stylesFor, useLook } from "@/context/look";
+import { useRecorderPhase } from "@/hooks/useRecorder";
+import { useTextWidth } from "@/hooks/useTextWidth";
 import { useWords } from "@/hooks/useWords";
 import { PINNED_SCALE } from "@/theme/type";
 
@@ -19,22 +22,20 @@ const PAIRS = [
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const { words } = useWords();
+  const icons = useIconPlace();
+  const recording = useRecorderPhase() !== undefined;
+  const current = state.routes[state.index]?.name;
   return (
-    <View
-      role="navigation"
-      style={[
-        styles.ground,
-        { paddingBottom: insets.bottom, paddingHorizontal: Math.max(insets.left, insets.right) },
-      ]}
-    >
+    <View role="navigation" style={[styles.ground, { paddingBottom: insets.bottom }]}>
+      {recording && current !== "Audio" && <RecorderStrip />}
       <View
         {...(Platform.OS === "ios" ? { accessibilityRole: "tabbar" } : { role: "tablist" })}
-        style={styles.bar}
+        style={[styles.bar, { marginHorizontal: Math.max(insets.left, insets.right) }]}
       >
         {PAIRS.map((pair) => (
           <View key={pair[0]} style={styles.pair}>
             {pair.map((name) => {
-              const chosen = state.routes[state.index]?.name === name;
+              const chosen = current === name;
               const tab = words(`tabs.${name}`);
               const ink = chosen ? "primaryText" : "textMuted";
               return (
@@ -44,9 +45,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                   role="tab"
                   chosen={chosen}
                   onPress={() => navigation.navigate(name)}
-                  style={[styles.tab, chosen && styles.chosen]}
+                  style={[styles.tab, icons === "beside" && styles.inLine, chosen && styles.chosen]}
                 >
-                  <Icon name={chosen ? ICONS[name] : `${ICONS[name]}-outline`} color={ink} />
+                  {icons !== "none" && (
+                    <Icon name={chosen ? ICONS[name] : `${ICONS[name]}-outline`} color={ink} />
+                  )}
                   <AppText centered variant="caption" bold={chosen} color={ink} maxScale={PINNED_SCALE}>
                     {tab.label}
                   </AppText>
@@ -60,7 +63,19 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   );
 }
 
-const useStyles = stylesFor(({ colors, space, corner, narrow, low }) =>
+/** Icons stand above their labels, unless that would make the bar take too much from the page. */
+function useIconPlace(): "above" | "beside" | "none" {
+  const { width, space, size, narrow, low } = useLook();
+  const { words } = useWords();
+  const widthOf = useTextWidth("caption", PINNED_SCALE);
+  const fit = (names: readonly (keyof typeof ICONS)[], margin: number) =>
+    names.reduce((sum, name) => sum + widthOf(words(`tabs.${name}`).label) + margin, 0) <= width - space.sm;
+  if (fit(PAIRS.flat(), size.target) && low && !narrow) return "beside";
+  if (fit(PAIRS.flat(), space.sm)) return "above";
+  return PAIRS.every((pair) => fit(pair, size.target)) ? "beside" : "none";
+}
+
+const useStyles = stylesFor(({ colors, space, corner }) =>
   StyleSheet.create({
     ground: { borderTopWidth: 1, borderColor: colors.divider, backgroundColor: colors.surface },
     bar: { flexDirection: "row", flexWrap: "wrap", padding: space.xs },
@@ -68,13 +83,13 @@ const useStyles = stylesFor(({ colors, space, corner, narrow, low }) =>
     tab: {
       flexGrow: 1,
       flexShrink: 1,
-      flexDirection: low && !narrow ? "row" : "column",
       alignItems: "center",
       justifyContent: "center",
       columnGap: space.sm,
       padding: space.xs,
       borderRadius: corner.control,
     },
+    inLine: { flexDirection: "row" },
     chosen: { backgroundColor: colors.surfaceTinted },
   }),
 );

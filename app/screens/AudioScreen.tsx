@@ -3,6 +3,7 @@ import { Frame } from "@/components/common/Frame";
 import { ItemList } from "@/components/items/ItemList";
 import { TabTop } from "@/components/items/TabTop";
 import { RecorderCard } from "@/components/lectures/RecorderCard";
+import { recordingFacts } from "@/components/lectures/recordingFacts";
 import { useRecordingStatus } from "@/components/lectures/useRecordingStatus";
 import { useLook } from "@/context/look";
 import { useServices } from "@/context/services";
@@ -11,7 +12,6 @@ import { useRecorderPhase } from "@/hooks/useRecorder";
 import { useOpenItem } from "@/hooks/useStack";
 import { useWords } from "@/hooks/useWords";
 import { importRecording } from "@/services/lectures/importRecording";
-import { dateText, durationText, fullDateText } from "@/utils/wording";
 
 export function AudioScreen() {
   const services = useServices();
@@ -46,12 +46,7 @@ export function AudioScreen() {
         factsOf={(recording) => ({
           icon: "mic-outline",
           label: recording.title,
-          details: [
-            // Until it is renamed, its title is its date.
-            recording.title !== fullDateText(language, recording.createdAt) &&
-              dateText(t, language, recording.createdAt),
-            recording.durationSec > 0 && durationText(t, recording.durationSec),
-          ],
+          details: recordingFacts(t, language, recording),
           status: statusOf(recording),
         })}
       />

@@ -11,6 +11,7 @@ import { stylesFor } from "@/context/look";
 import { useServices } from "@/context/services";
 import { usePageViews } from "@/hooks/useCapturePages";
 import { useItem } from "@/hooks/useItem";
+import { useNeighbourFocus } from "@/hooks/useNeighbourFocus";
 import { useSheet } from "@/hooks/useSheet";
 import { useStack, type ScreenProps } from "@/hooks/useStack";
 import { useWords } from "@/hooks/useWords";
@@ -31,6 +32,7 @@ function PageList({ capture }: { capture: Capture }) {
   const { t, words } = useWords();
   const stack = useStack();
   const viewOf = usePageViews(capture);
+  const refOf = useNeighbourFocus(body.pages.map((page) => page.id));
   const menu = useSheet();
   const removal = useSheet();
   const [chosen, setChosen] = useState<{ page: Page; index: number }>();
@@ -79,6 +81,7 @@ function PageList({ capture }: { capture: Capture }) {
               <View style={styles.card}>
                 <RowGroup>
                   <Row
+                    ref={refOf(page.id)}
                     icon="document-text-outline"
                     label={t("capture.page", { number })}
                     hint={t("pages.goHint")}

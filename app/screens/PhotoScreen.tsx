@@ -1,7 +1,7 @@
 import { useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { FootBar } from "@/components/common/FootBar";
 import { Frame, Title } from "@/components/common/Frame";
-import { Spread } from "@/components/common/Layout";
 import { RoundButton } from "@/components/common/RoundButton";
 import { MOST_ZOOM, ZoomedPhoto } from "@/components/vision/ZoomedPhoto";
 import { stylesFor } from "@/context/look";
@@ -10,6 +10,7 @@ import { useFileUri } from "@/hooks/useItem";
 import type { ScreenProps } from "@/hooks/useStack";
 import { useWords } from "@/hooks/useWords";
 import { captureRef } from "@/services/vision/captures";
+import { PINNED_SCALE } from "@/theme/type";
 
 export function PhotoScreen({ route: { params } }: ScreenProps<"Photo">) {
   const styles = useStyles();
@@ -24,12 +25,18 @@ export function PhotoScreen({ route: { params } }: ScreenProps<"Photo">) {
   };
   return (
     <Frame
-      action={<Title variant="body">{t("photo.title")}</Title>}
+      action={
+        <View style={styles.title}>
+          <Title variant="body" maxScale={PINNED_SCALE}>
+            {t("photo.title")}
+          </Title>
+        </View>
+      }
       footer={
-        <Spread style={styles.bar}>
+        <FootBar style={styles.bar}>
           <RoundButton {...words("photo.zoomOut")} icon="remove" onPress={() => step(-1)} />
           <RoundButton {...words("photo.zoomIn")} icon="add" onPress={() => step(1)} />
-        </Spread>
+        </FootBar>
       }
     >
       <ZoomedPhoto uri={uri} label={t("photo.title")} zoom={zoom} onZoom={setZoom} />
@@ -37,8 +44,9 @@ export function PhotoScreen({ route: { params } }: ScreenProps<"Photo">) {
   );
 }
 
-const useStyles = stylesFor(({ colors, space }) =>
+const useStyles = stylesFor(({ space }) =>
   StyleSheet.create({
-    bar: { justifyContent: "center", gap: space.xl, padding: space.sm, backgroundColor: colors.surface },
+    title: { flexShrink: 1, paddingHorizontal: space.sm },
+    bar: { flexDirection: "row", justifyContent: "center", gap: space.xl },
   }),
 );

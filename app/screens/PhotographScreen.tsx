@@ -1,5 +1,4 @@
 import { ScrollView, StyleSheet, View } from "react-native";
-import { Button } from "@/components/common/Button";
 import { Frame } from "@/components/common/Frame";
 import { Spread } from "@/components/common/Layout";
 import { ShutterBar, TorchSwitch } from "@/components/vision/ShutterBar";
@@ -17,7 +16,7 @@ export function PhotographScreen({ route }: ScreenProps<"Photograph">) {
   const { captureId: id, pageId } = route.params;
   const styles = useStyles();
   const services = useServices();
-  const { t, words } = useWords();
+  const { t } = useWords();
   const stack = useStack();
   const taking = usePhotoTaking({
     multiple: !pageId,
@@ -36,17 +35,14 @@ export function PhotographScreen({ route }: ScreenProps<"Photograph">) {
     <Frame place="bare">
       <CameraBackdrop taking={taking} />
       <ScrollView contentContainerStyle={styles.fill}>
-        <Viewfinder title={t(pageId ? "capture.retake.label" : "capture.addPage.label")} taking={taking} />
+        <Viewfinder
+          back
+          title={t(pageId ? "capture.retake.label" : "capture.addPage.label")}
+          taking={taking}
+        />
         <ShutterBar taking={taking} />
         <View style={[styles.fill, styles.ground]}>
           <Spread style={styles.tools}>
-            <Button
-              {...words("common.back")}
-              variant="text"
-              size="small"
-              icon="arrow-back"
-              onPress={() => stack.goBack()}
-            />
             <TorchSwitch taking={taking} />
           </Spread>
         </View>

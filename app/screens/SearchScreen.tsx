@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from "react";
+import { useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/common/AppText";
 import { Field } from "@/components/common/Field";
@@ -15,8 +15,6 @@ export function SearchScreen() {
   const styles = useStyles();
   const { t, words } = useWords();
   const [query, setQuery] = useState("");
-  // A screen gives focus to its title as it mounts, so the field asks for it one render later.
-  const mounted = useDeferredValue(true, false);
   const results = useSearch(query);
   const { matches = [], terms = [] } = results ?? {};
   return (
@@ -33,9 +31,8 @@ export function SearchScreen() {
           <View style={styles.head}>
             <Title>{t("items.search.label")}</Title>
             <Field
-              key={String(mounted)}
               {...words("finding.field")}
-              autoFocus={mounted}
+              autoFocus
               autoCapitalize="none"
               autoCorrect={false}
               enterKeyHint="search"

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { FootBar } from "@/components/common/FootBar";
 import { Page } from "@/components/common/Page";
 import { Dock } from "@/components/reader/Dock";
-import { stylesFor, useLook } from "@/context/look";
+import { useLook } from "@/context/look";
 import { Composer, type ComposerProps } from "./Composer";
 
 interface AskingPageProps {
@@ -15,7 +15,6 @@ interface AskingPageProps {
 
 /** A page with a composer and the reader's dock. Where few lines fit, the composer scrolls with the page. */
 export function AskingPage({ action, home, composer, children }: AskingPageProps) {
-  const styles = useStyles();
   const { low } = useLook();
   const field = composer && <Composer {...composer} />;
   return (
@@ -23,7 +22,7 @@ export function AskingPage({ action, home, composer, children }: AskingPageProps
       action={action}
       footer={
         <>
-          {field && !low && <View style={styles.pinned}>{field}</View>}
+          {field && !low && <FootBar>{field}</FootBar>}
           <Dock home={home} />
         </>
       }
@@ -33,9 +32,3 @@ export function AskingPage({ action, home, composer, children }: AskingPageProps
     </Page>
   );
 }
-
-const useStyles = stylesFor(({ space, column }) =>
-  StyleSheet.create({
-    pinned: { ...column, paddingVertical: space.sm },
-  }),
-);

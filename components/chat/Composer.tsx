@@ -4,10 +4,11 @@ import { Field } from "@/components/common/Field";
 import { StatusLine } from "@/components/common/States";
 import { webProps } from "@/components/common/web";
 import { stylesFor, useLook } from "@/context/look";
-import { useServices } from "@/context/services";
+import { useCondition, useServices } from "@/context/services";
 import { useAction } from "@/hooks/useAction";
 import { useDraft } from "@/hooks/useDraft";
 import { useOfflineReason } from "@/hooks/useJobs";
+import { useTextWidth } from "@/hooks/useTextWidth";
 import { useWords, type Words } from "@/hooks/useWords";
 
 export interface ComposerProps {
@@ -23,12 +24,14 @@ export interface ComposerProps {
 /** A question and its Send button. The text leaves the field only once it is saved. */
 export function Composer({ field, memoId, maxLength, unavailable, send }: ComposerProps) {
   const styles = useStyles();
-  const { narrow } = useLook();
   const { t, words } = useWords();
   const { notices } = useServices();
   const [draft, setDraft] = useDraft(memoId);
   const { run } = useAction();
   const offline = useOfflineReason();
+  // A screen reader would say the label twice if it were also the placeholder.
+  const screenReader = useCondition("screenReader");
+  const compact = useRoomFor(field.label, t("chat.send.label")) && !screenReader;
   const text = draft.trim();
   const tooLong =
     text.length > maxLength ? t("chat.tooLong", { length: text.length, limit: maxLength }) : undefined;
@@ -42,10 +45,10 @@ export function Composer({ field, memoId, maxLength, unavailable, send }: Compos
   return (
     <View style={styles.composer}>
       {offline && <StatusLine tone="warning" icon="cloud-offline-outline" text={offline} />}
-      <View style={styles.line}>
+      <View style={[styles.line, !compact && styles.underLabel]}>
         <Field
           {...field}
-          compact={!narrow}
+          compact={compact}
           multiline
           value={draft}
           error={tooLong}
@@ -68,10 +71,19 @@ export function Composer({ field, memoId, maxLength, unavailable, send }: Compos
   );
 }
 
+/** Whether the field's label fits inside it on one line, beside the button. */
+function useRoomFor(label: string, button: string): boolean {
+  const { width, gutter, size, space, narrow } = useLook();
+  const widthOf = useTextWidth("body");
+  const edges = 2 * gutter + 2 * space.md + space.sm + size.row;
+  return !narrow && widthOf(label) + widthOf(button, { bold: true }) + edges <= Math.min(width, size.page);
+}
+
 const useStyles = stylesFor(({ space, narrow }) =>
   StyleSheet.create({
     composer: { gap: space.xs },
     line: narrow ? { gap: space.sm } : { flexDirection: "row", alignItems: "flex-start", gap: space.sm },
+    underLabel: narrow ? {} : { alignItems: "flex-end" },
     field: narrow ? {} : { flex: 1 },
   }),
 );

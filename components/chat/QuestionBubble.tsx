@@ -29,13 +29,14 @@ export function QuestionBubble({ text, reveal }: { text: string; reveal: boolean
   );
 }
 
-const useStyles = stylesFor(({ colors, space, corner, size }) =>
+const useStyles = stylesFor(({ colors, space, corner, size, narrow }) =>
   StyleSheet.create({
     anchor: { position: "absolute", top: 0, bottom: -size.row, width: 1, pointerEvents: "none" },
     bubble: {
       alignSelf: "flex-end",
-      maxWidth: "90%",
-      padding: space.md,
+      maxWidth: narrow ? "100%" : "90%",
+      paddingVertical: space.md,
+      paddingHorizontal: narrow ? space.sm : space.md,
       borderRadius: corner.card,
       backgroundColor: colors.primary,
     },

@@ -1,7 +1,7 @@
 import { Text, type TextProps, type TextStyle } from "react-native";
 import { useLook, type Look } from "@/context/look";
 import type { ColorName } from "@/theme/palettes";
-import { scaledType, TYPE, TYPEFACE, typefaceCovers, type TypeName } from "@/theme/type";
+import { fittingScale, scaledType, TYPE, TYPEFACE, typefaceCovers, type TypeName } from "@/theme/type";
 import { directionOf } from "@/utils/languages";
 import { ON_WEB, webProps } from "./web";
 
@@ -16,7 +16,12 @@ export interface Lettering {
   reading?: boolean;
   /** For text pinned to the screen, which would otherwise leave no room for the page. */
   maxScale?: number;
+  /** For a heading or a label. At the largest sizes, it grows only as far as keeps its longest word whole. */
+  fitted?: boolean;
 }
+
+/** What the page's edges, a card and an icon take from a line of the largest text. */
+const BESIDE_TEXT = 64;
 
 export function letteringStyle(look: Look, lettering: Lettering): TextStyle {
   const { variant = "body", color = "text", language = look.language, maxScale = Infinity } = lettering;
@@ -33,20 +38,36 @@ export function letteringStyle(look: Look, lettering: Lettering): TextStyle {
     color: look.colors[color],
     textAlign: lettering.centered ? "center" : startsLeft ? "left" : "right",
     flexShrink: 1,
+    minWidth: 0,
     maxWidth: "100%",
   };
 }
 
 /** All of the app's text. It applies the system's text size itself, so that the reading size can go on top. */
 export function AppText(props: Lettering & TextProps) {
-  const { variant, color, bold, centered, language, reading, maxScale, style, ...rest } = props;
+  const {
+    variant,
+    color,
+    bold,
+    centered,
+    language,
+    reading,
+    maxScale = Infinity,
+    fitted,
+    style,
+    ...rest
+  } = props;
   const look = useLook();
+  const fitting =
+    fitted && look.narrow && typeof rest.children === "string"
+      ? fittingScale(variant ?? "body", rest.children, look.width - BESIDE_TEXT)
+      : Infinity;
   return (
     <Text
       allowFontScaling={false}
       accessibilityLanguage={language ?? look.language}
       android_hyphenationFrequency={look.narrow ? "normal" : "none"}
-      style={[letteringStyle(look, props), style]}
+      style={[letteringStyle(look, { ...props, maxScale: Math.min(maxScale, fitting) }), style]}
       {...webProps({ lang: language })}
       {...rest}
     />

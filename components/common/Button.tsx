@@ -51,9 +51,18 @@ export function Button(props: ButtonProps) {
       ) : (
         icon && <Icon name={icon} color={ink} />
       )}
-      <AppText bold centered color={ink} variant={size === "main" ? "subtitle" : "body"} maxScale={maxScale}>
-        {text ?? control.label}
-      </AppText>
+      {text !== "" && (
+        <AppText
+          bold
+          centered
+          fitted
+          color={ink}
+          variant={size === "main" ? "subtitle" : "body"}
+          maxScale={maxScale}
+        >
+          {text ?? control.label}
+        </AppText>
+      )}
     </Control>
   );
 }

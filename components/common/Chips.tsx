@@ -25,7 +25,7 @@ export function Chip({ chosen, icon, text, maxScale, style, ...control }: ChipPr
       style={[styles.chip, chosen && styles.chosen, control.unavailable !== undefined && styles.off, style]}
     >
       {shown && <Icon name={shown} size={18} color={chosen ? "onPrimary" : "primaryText"} />}
-      <AppText bold centered color={chosen ? "onPrimary" : "text"} maxScale={maxScale}>
+      <AppText bold centered fitted color={chosen ? "onPrimary" : "text"} maxScale={maxScale}>
         {text ?? control.label}
       </AppText>
     </Control>

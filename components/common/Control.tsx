@@ -1,4 +1,4 @@
-import { use, useRef, useState, type ReactNode } from "react";
+import { use, useEffect, useRef, useState, type ReactNode } from "react";
 import {
   Platform,
   Pressable,
@@ -8,7 +8,7 @@ import {
   type ViewProps,
   type ViewStyle,
 } from "react-native";
-import { FocusContext, type ViewRef } from "@/context/focus";
+import { CardHeadingContext, FocusContext, type ViewRef } from "@/context/focus";
 import { stylesFor, useLook } from "@/context/look";
 import { useServices } from "@/context/services";
 import type { Words } from "@/hooks/useWords";
@@ -64,14 +64,16 @@ export function Control(props: ControlProps) {
   const { language } = useLook();
   const { notices } = useServices();
   const scope = use(FocusContext);
+  const heading = use(CardHeadingContext);
   const own = useRef<View>(null);
   const view = ref ?? own;
   const [ringed, setRinged] = useState(false);
   const isText = role === "text" || role === "heading";
   useWebDescription(view, isText ? "" : (unavailable ?? hint), unavailable !== undefined);
+  useEffect(() => () => scope?.release(view), [scope, view]);
 
   const press = () => {
-    scope?.remember(view);
+    scope?.remember(view, heading);
     if (unavailable) notices.warn(unavailable);
     else onPress();
   };
@@ -87,7 +89,7 @@ export function Control(props: ControlProps) {
       accessibilityLanguage={props.language ?? language}
       accessibilityActions={actions?.map((action) => ({ name: action.label, label: action.label }))}
       onAccessibilityAction={({ nativeEvent }) => {
-        scope?.remember(view);
+        scope?.remember(view, heading);
         actions?.find((action) => action.label === nativeEvent.actionName)?.run();
       }}
       onPress={press}

@@ -1,15 +1,26 @@
 import { StyleSheet, View, type ViewProps } from "react-native";
-import { useLook } from "@/context/look";
+import { TurnedLook, useLook, type Look } from "@/context/look";
+import { directionOf } from "@/utils/languages";
 import { ON_WEB, webProps } from "./web";
 
-/** Lays its children out in the app language's direction. I18nManager could do that only after a restart. */
-export function Directed({ style, ...view }: ViewProps) {
-  const { direction, language } = useLook();
+/** Lays its children out in a direction of their own, as math and a table in another language need. */
+export function Turned({ direction, style, ...view }: ViewProps & Pick<Look, "direction">) {
   return (
-    <View
+    <TurnedLook direction={direction}>
+      <View {...view} {...webProps({ dir: direction })} style={[!ON_WEB && { direction }, style]} />
+    </TurnedLook>
+  );
+}
+
+/** Fills the screen, in the app language's direction. I18nManager could change that only after a restart. */
+export function Directed(view: Omit<ViewProps, "style">) {
+  const { language } = useLook();
+  return (
+    <Turned
       {...view}
-      {...webProps({ dir: direction, lang: language })}
-      style={[styles.fill, !ON_WEB && { direction }, style]}
+      {...webProps({ lang: language })}
+      direction={directionOf(language)}
+      style={styles.fill}
     />
   );
 }

@@ -32,7 +32,7 @@ export function Field({ label, hint, error, compact, style, onFocus, onBlur, ...
   return (
     <View style={[styles.field, style]}>
       {!compact && (
-        <AppText bold aria-hidden>
+        <AppText bold fitted aria-hidden>
           {label}
         </AppText>
       )}
@@ -46,7 +46,7 @@ export function Field({ label, hint, error, compact, style, onFocus, onBlur, ...
         placeholderTextColor={look.colors.placeholder}
         keyboardAppearance={look.dark ? "dark" : "light"}
         onFocus={(event) => {
-          scope?.cancel();
+          scope?.remember(ref);
           setFocused(true);
           onFocus?.(event);
         }}

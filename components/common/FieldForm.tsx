@@ -4,6 +4,7 @@ import { useAction } from "@/hooks/useAction";
 import type { Words } from "@/hooks/useWords";
 import { Button } from "./Button";
 import { Field } from "./Field";
+import { KeepTyped } from "./KeepTyped";
 
 interface FieldFormProps<Value> {
   field: Omit<ComponentProps<typeof Field>, "value" | "error">;
@@ -45,6 +46,7 @@ export function FieldForm<Value>({
         onSubmitEditing={send}
       />
       <Button {...button} variant="filled" busy={busy} onPress={send} />
+      <KeepTyped changed={text.trim() !== initial.trim()} />
     </>
   );
 }

@@ -11,17 +11,19 @@ interface HeadingProps extends Lettering {
 }
 
 export function Heading({ level = 2, ref, children, ...lettering }: HeadingProps) {
-  const { language } = useLook();
+  const { language, size } = useLook();
+  const { variant = level === 1 ? "title" : "body" } = lettering;
   return (
     <View
       ref={ref}
       accessible
       role="heading"
       accessibilityLanguage={lettering.language ?? language}
-      style={styles.heading}
+      // A title stands at the same height whether or not a button is beside it.
+      style={[styles.heading, variant === "title" && { minHeight: size.target }]}
       {...webProps({ "aria-level": level })}
     >
-      <AppText bold variant={level === 1 ? "title" : "body"} {...lettering}>
+      <AppText bold fitted={!lettering.reading} {...lettering} variant={variant}>
         {children}
       </AppText>
     </View>
@@ -30,5 +32,11 @@ export function Heading({ level = 2, ref, children, ...lettering }: HeadingProps
 
 // A title is given focus for the screen reader's sake, and is not a control, so it shows no ring.
 const styles = StyleSheet.create({
-  heading: { flexShrink: 1, maxWidth: "100%", outlineWidth: 0, outlineStyle: "solid" },
+  heading: {
+    justifyContent: "center",
+    flexShrink: 1,
+    maxWidth: "100%",
+    outlineWidth: 0,
+    outlineStyle: "solid",
+  },
 });

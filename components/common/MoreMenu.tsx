@@ -1,4 +1,6 @@
+import { useLook } from "@/context/look";
 import { useSheet, type SheetControl } from "@/hooks/useSheet";
+import { useTextWidth } from "@/hooks/useTextWidth";
 import { useWords } from "@/hooks/useWords";
 import { PINNED_SCALE } from "@/theme/type";
 import { Button } from "./Button";
@@ -48,10 +50,15 @@ export function MoreMenu({ entries }: { entries: MenuEntries }) {
   const { words } = useWords();
   const sheet = useSheet();
   const more = words("common.more");
+  const { width, size } = useLook();
+  const widthOf = useTextWidth("body", PINNED_SCALE);
+  // The header keeps to one line, so where this does not fit beside Back, its icon stands alone.
+  const fits = widthOf(words("common.back").label + more.label, { bold: true }) + 2 * size.button <= width;
   return (
     <>
       <Button
         {...more}
+        text={fits ? undefined : ""}
         variant="text"
         size="small"
         icon="ellipsis-horizontal-circle-outline"

@@ -1,5 +1,6 @@
-import type { ReactNode } from "react";
+import { use, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { DialogContext } from "@/context/dialog";
 import { stylesFor, useLook } from "@/context/look";
 import { useWords } from "@/hooks/useWords";
 import { AppText } from "./AppText";
@@ -26,6 +27,8 @@ const MARKS = {
 export function Row({ icon, details = [], status, choice, style, ...control }: RowProps) {
   const styles = useStyles();
   const { narrow } = useLook();
+  // A row in a sheet does something at once, where one on a screen leads on.
+  const leadsOn = use(DialogContext) === null;
   const shown = details.filter(Boolean);
   const spoken = [control.label, ...shown, ...(status ? [status.text] : [])].join(", ");
   return (
@@ -34,7 +37,7 @@ export function Row({ icon, details = [], status, choice, style, ...control }: R
         {status && <StatusLine {...status} />}
       </RowText>
       {choice && <Icon name={MARKS[choice.role][choice.chosen ? 1 : 0]} />}
-      {!choice && !narrow && <Icon name="chevron-forward" color="textMuted" size={20} />}
+      {!choice && leadsOn && !narrow && <Icon name="chevron-forward" color="textMuted" size={20} />}
     </Control>
   );
 }
@@ -76,7 +79,7 @@ function RowText({ icon, label, caption, language, children }: RowTextProps) {
     <>
       {icon && !narrow && <Icon name={icon} />}
       <View style={styles.text}>
-        <AppText bold language={language}>
+        <AppText bold fitted language={language}>
           {label}
         </AppText>
         {caption !== "" && (

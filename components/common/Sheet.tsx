@@ -1,97 +1,84 @@
-import { use, useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from "react-native";
+import { use, type ReactNode, type Ref } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { FocusContext, FocusScope } from "@/context/focus";
-import { stylesFor, useLook } from "@/context/look";
-import { useServices } from "@/context/services";
-import type { SheetControl } from "@/hooks/useSheet";
+import { DialogContext } from "@/context/dialog";
+import { FocusContext } from "@/context/focus";
+import { stylesFor } from "@/context/look";
+import { useKeyboardShown } from "@/hooks/useKeyboardShown";
 import { useWords, type Words } from "@/hooks/useWords";
+import { PINNED_SCALE } from "@/theme/type";
 import { Button } from "./Button";
-import { Directed } from "./Directed";
+import { Dialog, type DialogProps } from "./Dialog";
 import { Heading } from "./Heading";
-import { ON_WEB } from "./web";
 
-interface SheetProps {
-  sheet: SheetControl;
-  title: string;
+interface SheetPanelProps {
   /** The last button, which closes it. "Close" unless given. */
   dismiss?: Words;
-  /** They are mounted only while it is open. */
+  /** Pinned with that button, under what scrolls. */
+  footer?: ReactNode;
+  /** It keeps this height whatever it holds, as far as the screen has the room. */
+  height?: number;
+  scroller?: Ref<ScrollView>;
   children: ReactNode;
 }
 
-/** A dialog at the foot of the screen. Focus goes to its title, stays inside, and returns when it closes. */
-export function Sheet({ sheet, title, dismiss, children }: SheetProps) {
-  const styles = useStyles();
-  const { reduceMotion } = useLook();
-  const { device, narrator } = useServices();
-  const { words } = useWords();
-  const insets = useSafeAreaInsets();
-  const outer = use(FocusContext);
-  const [scope] = useState(() => new FocusScope(device.screenReader));
-  const { title: titleRef } = scope;
-  const close = () => sheet.close();
-  const closed = () => {
-    scope.remember(undefined);
-    outer?.restore();
-    sheet.closed();
-  };
-
-  // Android has no `onDismiss`, and nothing to wait for.
-  const wasVisible = useRef(false);
-  const closedAtOnce = useEffectEvent(closed);
-  useEffect(() => {
-    if (wasVisible.current && !sheet.visible && Platform.OS === "android") closedAtOnce();
-    wasVisible.current = sheet.visible;
-  }, [sheet.visible]);
-
+/** A dialog at the foot of the screen. */
+export function Sheet({ sheet, title, ...panel }: DialogProps & SheetPanelProps) {
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      visible={sheet.visible}
-      animationType={reduceMotion || ON_WEB ? "none" : "fade"}
-      supportedOrientations={["portrait", "landscape"]}
-      onRequestClose={close}
-      onDismiss={closed}
-      onShow={() => {
-        outer?.cancel();
-        scope.restore();
-      }}
-    >
-      <Directed accessibilityViewIsModal onAccessibilityEscape={() => narrator.silence() || close()}>
-        <View style={styles.scrim} />
-        <KeyboardAvoidingView behavior="padding" style={[styles.stage, { paddingTop: insets.top }]}>
-          <View style={[styles.panel, { paddingBottom: insets.bottom }]}>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              <FocusContext value={scope}>
-                <Heading ref={titleRef} variant="subtitle">
-                  {title}
-                </Heading>
-                {children}
-                <Button {...(dismiss ?? words("common.close"))} variant="text" onPress={close} />
-              </FocusContext>
-            </ScrollView>
-          </View>
-        </KeyboardAvoidingView>
-      </Directed>
-    </Modal>
+    <Dialog sheet={sheet} title={title}>
+      <SheetPanel {...panel} />
+    </Dialog>
   );
 }
 
-const useStyles = stylesFor(({ colors, space, corner, size, gutter, dark }) =>
-  StyleSheet.create({
-    scrim: {
-      position: "absolute",
-      inset: 0,
-      opacity: 0.7,
-      backgroundColor: dark ? colors.background : colors.text,
-    },
-    stage: { flex: 1, justifyContent: "flex-end", alignItems: "center" },
+/** What a sheet shows. Content whose state also fills the footer draws this itself, inside a Dialog. */
+export function SheetPanel({ dismiss, footer, height, scroller, children }: SheetPanelProps) {
+  const styles = useStyles();
+  const { words } = useWords();
+  const { bottom } = useSafeAreaInsets();
+  const dialog = use(DialogContext);
+  const scope = use(FocusContext);
+  // Above a keyboard, there is no room to pin anything.
+  const typing = useKeyboardShown();
+  if (!dialog) throw new Error("Dialog is missing above this component");
+  const foot = (
+    <View style={[styles.foot, !typing && styles.pinned]}>
+      {footer && <View style={styles.footer}>{footer}</View>}
+      <Button
+        {...(dismiss ?? words("common.close"))}
+        variant="text"
+        size="small"
+        maxScale={PINNED_SCALE}
+        onPress={dialog.dismiss}
+        style={styles.dismiss}
+      />
+    </View>
+  );
+  return (
+    <View style={[styles.panel, { height, paddingBottom: typing ? 0 : bottom }]}>
+      <ScrollView
+        ref={scroller}
+        persistentScrollbar
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <Heading ref={scope?.title} variant="subtitle" maxScale={footer ? PINNED_SCALE : undefined}>
+          {dialog.title}
+        </Heading>
+        {children}
+        {typing && foot}
+      </ScrollView>
+      {!typing && foot}
+    </View>
+  );
+}
+
+const useStyles = stylesFor(({ colors, space, corner, size, gutter, low, narrow }) => {
+  const sideBySide = low && !narrow;
+  return StyleSheet.create({
     panel: {
       flexShrink: 1,
+      overflow: "hidden",
       width: "100%",
       maxWidth: size.page,
       marginTop: space.md,
@@ -102,6 +89,15 @@ const useStyles = stylesFor(({ colors, space, corner, size, gutter, dark }) =>
       borderTopRightRadius: corner.card,
       backgroundColor: colors.surface,
     },
-    content: { gap: space.md, paddingHorizontal: gutter, paddingTop: space.lg, paddingBottom: space.sm },
-  }),
-);
+    content: {
+      gap: low ? space.sm : space.md,
+      paddingHorizontal: gutter,
+      paddingTop: low ? space.md : space.lg,
+      paddingBottom: space.md,
+    },
+    foot: { flexDirection: sideBySide ? "row" : "column", gap: space.xs, paddingVertical: space.xs },
+    pinned: { paddingHorizontal: gutter, borderTopWidth: 1, borderColor: colors.divider },
+    footer: { gap: space.sm, paddingTop: space.xs, ...(sideBySide && { flex: 8 }) },
+    dismiss: { flexGrow: 1 },
+  });
+});

@@ -1,5 +1,6 @@
-import type { ReactNode } from "react";
+import { use, type ReactNode } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { CardHeadingContext } from "@/context/focus";
 import { stylesFor, useLook } from "@/context/look";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
@@ -25,7 +26,7 @@ export function StatusLine({ tone, text, icon = TONE_ICONS[tone] }: Status) {
   return (
     <View style={styles.status}>
       <Icon name={icon} color={tone} size={18} />
-      <AppText bold variant="caption" color={tone}>
+      <AppText bold fitted variant="caption" color={tone}>
         {text}
       </AppText>
     </View>
@@ -36,11 +37,19 @@ export function StatusLine({ tone, text, icon = TONE_ICONS[tone] }: Status) {
 export function Banner({ tone, text, icon = TONE_ICONS[tone], children }: Status & { children?: ReactNode }) {
   const styles = useStyles();
   const { colors } = useLook();
+  // A button in a frame in a card is one edge too many.
+  const framed = !(use(CardHeadingContext) && children);
   return (
-    <View style={[styles.banner, { borderColor: colors[tone === "textMuted" ? "outline" : tone] }]}>
+    <View
+      style={[
+        styles.banner,
+        framed && styles.frame,
+        { borderColor: colors[tone === "textMuted" ? "outline" : tone] },
+      ]}
+    >
       <View style={styles.line}>
         <Icon name={icon} color={tone} />
-        <AppText bold color={tone}>
+        <AppText bold fitted color={tone}>
           {text}
         </AppText>
       </View>
@@ -105,8 +114,8 @@ const useStyles = stylesFor(({ colors, space, corner, narrow }) =>
     line: narrow
       ? { alignItems: "flex-start" }
       : { flexDirection: "row", alignItems: "center", gap: space.sm },
-    banner: {
-      gap: space.sm,
+    banner: { gap: space.sm },
+    frame: {
       padding: narrow ? space.sm : space.md - space.xs,
       borderWidth: 2,
       borderRadius: corner.control,

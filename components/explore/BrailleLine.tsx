@@ -17,7 +17,7 @@ export function BrailleLine({ cells }: { cells: string }) {
           {name}
         </AppText>
       )}
-      <Sideways passive leftToRight>
+      <Sideways passive direction="ltr">
         <AppText
           accessible
           accessibilityHint={name}

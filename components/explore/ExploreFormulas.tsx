@@ -1,4 +1,4 @@
-import { Sheet } from "@/components/common/Sheet";
+import { Dialog } from "@/components/common/Dialog";
 import type { SheetControl } from "@/hooks/useSheet";
 import { useWords } from "@/hooks/useWords";
 import { ExploreChip } from "./ExploreChip";
@@ -10,9 +10,9 @@ export function ExploreFormulas({ sheet, ...formulas }: Formulas & { sheet: Shee
   return (
     <>
       <ExploreChip kind="formula" onPress={sheet.open} />
-      <Sheet sheet={sheet} title={t("explore.formula.title")}>
+      <Dialog sheet={sheet} title={t("explore.formula.title")}>
         <FormulaExplorer {...formulas} />
-      </Sheet>
+      </Dialog>
     </>
   );
 }

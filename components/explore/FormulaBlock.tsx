@@ -9,6 +9,7 @@ import type { Formula } from "@/contract/formulas";
 import { useSheet } from "@/hooks/useSheet";
 import { useWords } from "@/hooks/useWords";
 import { MATH_SCALE } from "@/theme/math";
+import { directionOf } from "@/utils/languages";
 import { ExploreFormulas } from "./ExploreFormulas";
 import { drawingOf, FormulaPicture, useEm } from "./FormulaPicture";
 
@@ -33,7 +34,11 @@ export function FormulaBlock({
   };
   return (
     <Spread style={styles.block}>
-      <Sideways width={width} leftToRight={width > 0} style={[styles.room, { flexBasis: width || "100%" }]}>
+      <Sideways
+        width={width}
+        direction={drawing ? "ltr" : directionOf(language)}
+        style={[styles.room, { flexBasis: width || "100%" }]}
+      >
         <Readable
           place={place}
           label={formula.words}

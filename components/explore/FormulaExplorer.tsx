@@ -75,7 +75,7 @@ export function FormulaExplorer({ formulas, language }: Formulas) {
   const drawing = drawingOf(spot.formula);
   const pictureFirst = !low && (drawing?.height ?? 0) <= TALL_EMS;
   const picture = drawing && (
-    <Sideways passive leftToRight>
+    <Sideways passive direction="ltr">
       <View aria-hidden>
         <FormulaPicture formula={spot.formula} language={language} />
       </View>
@@ -84,12 +84,12 @@ export function FormulaExplorer({ formulas, language }: Formulas) {
   return (
     <ExploreStage
       position={path}
-      tallest={620}
+      height={760}
       notice={guide.notice}
       controls={
         <>
           {spot.nemeth ? <BrailleLine cells={spot.nemeth} /> : null}
-          <MovePad kind="formula" onMove={move} />
+          <MovePad kind="formula" direction="ltr" onMove={move} />
         </>
       }
       tools={<Button {...words("explore.formula.copy")} size="small" icon="copy-outline" onPress={copy} />}

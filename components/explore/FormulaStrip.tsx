@@ -16,7 +16,7 @@ export function FormulaStrip(props: ComponentProps<typeof ExploreFormulas>) {
   return (
     <Spread style={styles.strip}>
       {drawn.length > 0 && (
-        <Sideways passive leftToRight width={widest} style={[styles.room, { flexBasis: widest }]}>
+        <Sideways passive direction="ltr" width={widest} style={[styles.room, { flexBasis: widest }]}>
           <View aria-hidden style={styles.pictures}>
             {drawn.map((formula) => (
               <FormulaPicture key={formula.latex} formula={formula} language={props.language} />

@@ -1,19 +1,27 @@
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/common/AppText";
+import { Turned } from "@/components/common/Directed";
 import { RoundButton } from "@/components/common/RoundButton";
-import { stylesFor, useLook } from "@/context/look";
+import { stylesFor, useLook, type Look } from "@/context/look";
 import { useWords } from "@/hooks/useWords";
 import { MOVES, type Move } from "@/utils/explore/moves";
 
 /** Past this text size, a word no longer fits under each of four buttons. */
 const CAPTIONS_UP_TO = 1.2;
 
-export function MovePad({ kind, onMove }: { kind: "formula" | "table"; onMove(move: Move): void }) {
+interface MovePadProps {
+  kind: "formula" | "table";
+  /** That of what is explored, so that each arrow points where it leads. */
+  direction: Look["direction"];
+  onMove(move: Move): void;
+}
+
+export function MovePad({ kind, direction, onMove }: MovePadProps) {
   const styles = useStyles();
   const { low, fontScale } = useLook();
   const { t, words } = useWords();
   return (
-    <View style={styles.pad}>
+    <Turned direction={direction} style={styles.pad}>
       {MOVES.map((move) => (
         <View key={move} style={styles.move}>
           <RoundButton
@@ -22,13 +30,13 @@ export function MovePad({ kind, onMove }: { kind: "formula" | "table"; onMove(mo
             onPress={() => onMove(move)}
           />
           {!low && fontScale <= CAPTIONS_UP_TO && (
-            <AppText aria-hidden centered variant="caption" color="textMuted" style={styles.caption}>
+            <AppText aria-hidden centered variant="caption" color="textMuted">
               {t(`explore.${kind}.${move}.label`)}
             </AppText>
           )}
         </View>
       ))}
-    </View>
+    </Turned>
   );
 }
 
@@ -36,6 +44,5 @@ const useStyles = stylesFor(({ space }) =>
   StyleSheet.create({
     pad: { flexDirection: "row", gap: space.xs },
     move: { flex: 1, alignItems: "center", gap: space.xs },
-    caption: { maxWidth: "100%" },
   }),
 );

@@ -10,6 +10,7 @@ import { spokenText } from "@/utils/explore/joinSpeech";
 import type { Move } from "@/utils/explore/moves";
 import { cursorAfter, cursorAt, reachedBy, TABLE_UNITS } from "@/utils/explore/tableWalk";
 import type { Cursor, TableUnit } from "@/utils/explore/tableWalk";
+import { directionOf } from "@/utils/languages";
 import { ExploreStage } from "./ExploreStage";
 import { FormulaStrip } from "./FormulaStrip";
 import { MovePad } from "./MovePad";
@@ -40,9 +41,9 @@ export function TableExplorer({ table, language, row }: { table: Table; language
   return (
     <ExploreStage
       position={cursor}
-      tallest={400}
+      height={540}
       notice={guide.notice}
-      controls={<MovePad kind="table" onMove={move} />}
+      controls={<MovePad kind="table" direction={directionOf(language)} onMove={move} />}
       tools={
         <Choices
           label={t("reader.moveBy")}

@@ -8,6 +8,7 @@ import { useRange, type Range } from "@/hooks/useRange";
 import { useWords } from "@/hooks/useWords";
 import { columnWidths, widestPicture } from "@/utils/explore/columnWidths";
 import { HEADER_ROW } from "@/utils/explore/tableSpeech";
+import { directionOf } from "@/utils/languages";
 import { useEm } from "./FormulaPicture";
 import { TableRow, type TableRowProps } from "./TableRow";
 
@@ -61,7 +62,7 @@ export function TableRows({ current, ...shared }: TableRowsProps) {
           onPress={() => show({ from: Math.max(0, from - step), to }, from - 1)}
         />
       )}
-      <Sideways width={width} style={!stacked && styles.grid}>
+      <Sideways width={width} direction={directionOf(shared.language)} style={!stacked && styles.grid}>
         {rows.map((row) => (
           <TableRow
             key={row}

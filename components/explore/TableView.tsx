@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { Dialog } from "@/components/common/Dialog";
 import { Spread } from "@/components/common/Layout";
-import { Sheet } from "@/components/common/Sheet";
 import { useCurrentSentence } from "@/components/reader/Paragraph";
 import { stylesFor } from "@/context/look";
 import { useSheet } from "@/hooks/useSheet";
@@ -48,9 +48,9 @@ export function TableView({ table, language, home, actions = [] }: TableProps) {
         current={sentence < 0 ? undefined : readRow}
         onExplore={exploreFrom}
       />
-      <Sheet sheet={sheet} title={t("explore.table.title")}>
+      <Dialog sheet={sheet} title={t("explore.table.title")}>
         <TableExplorer table={table} language={language} row={start} />
-      </Sheet>
+      </Dialog>
     </View>
   );
 }

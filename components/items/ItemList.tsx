@@ -1,12 +1,12 @@
-import { useIsFocused } from "@react-navigation/native";
-import { createRef, use, useEffect, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { SectionList, StyleSheet, View } from "react-native";
 import { Heading } from "@/components/common/Heading";
 import type { IconName } from "@/components/common/Icon";
+import { Spread } from "@/components/common/Layout";
 import { EmptyState } from "@/components/common/States";
 import { CourseFilter } from "@/components/library/CourseFilter";
-import { FocusContext, type ViewRef } from "@/context/focus";
 import { stylesFor } from "@/context/look";
+import { useNeighbourFocus } from "@/hooks/useNeighbourFocus";
 import { useListed } from "@/hooks/useRecords";
 import { useSheet } from "@/hooks/useSheet";
 import { useOpenItem } from "@/hooks/useStack";
@@ -41,7 +41,8 @@ export function ItemList<K extends ListedKind>({
   const open = useOpenItem();
   const { rows, showMore } = useListed(kind);
   const confirm = useSheet();
-  const { used, setUsed, refOf } = useNeighbourFocus(rows?.map(({ entry }) => entry.id));
+  const [doomed, setDoomed] = useState<string>();
+  const refOf = useNeighbourFocus(rows?.map(({ entry }) => entry.id));
   const damaged: RowFacts = { icon: "alert-circle-outline", label: t("items.damaged"), details: [] };
 
   return (
@@ -52,19 +53,16 @@ export function ItemList<K extends ListedKind>({
         ListHeaderComponent={top}
         renderSectionHeader={() => pinned ?? null}
         stickySectionHeadersEnabled
-        renderItem={({ item: row, index }) => (
+        renderItem={({ item: row }) => (
           <View style={styles.ground}>
             {row ? (
               <View style={styles.cell}>
                 <ItemRow
                   {...(row.record ? factsOf(row.record) : damaged)}
                   ref={refOf(row.entry.id)}
-                  onOpen={() => {
-                    setUsed({ id: row.entry.id, index: index - 1 });
-                    open(row.entry);
-                  }}
+                  onOpen={() => open(row.entry)}
                   onDelete={() => {
-                    setUsed({ id: row.entry.id, index: index - 1 });
+                    setDoomed(row.entry.id);
                     confirm.open();
                   }}
                 />
@@ -72,8 +70,10 @@ export function ItemList<K extends ListedKind>({
             ) : (
               <View style={[styles.cell, styles.head]}>
                 {tools}
-                <Heading>{heading}</Heading>
-                <CourseFilter />
+                <Spread>
+                  <Heading>{heading}</Heading>
+                  <CourseFilter />
+                </Spread>
                 {rows?.length === 0 && <EmptyState {...empty} />}
               </View>
             )}
@@ -87,30 +87,9 @@ export function ItemList<K extends ListedKind>({
         // TalkBack cannot swipe to a row that has been detached.
         removeClippedSubviews={false}
       />
-      {used && <ConfirmDelete sheet={confirm} item={{ kind, id: used.id }} />}
+      {doomed && <ConfirmDelete sheet={confirm} item={{ kind, id: doomed }} />}
     </>
   );
-}
-
-/** When the row that the student last used has gone, focus goes to the one that took its place. */
-function useNeighbourFocus(ids: string[] | undefined) {
-  const scope = use(FocusContext);
-  const focused = useIsFocused();
-  const [used, setUsed] = useState<{ id: string; index: number }>();
-  const [refOf] = useState(() => {
-    const refs = new Map<string, ViewRef>();
-    return (id: string) => {
-      const ref = refs.get(id) ?? createRef<View>();
-      refs.set(id, ref);
-      return ref;
-    };
-  });
-  const gone = used && ids && !ids.includes(used.id);
-  const neighbour = gone ? (ids[used.index] ?? ids[used.index - 1]) : undefined;
-  useEffect(() => {
-    if (gone && focused) scope?.moveTo(neighbour ? refOf(neighbour) : undefined);
-  }, [gone, focused, neighbour, scope, refOf]);
-  return { used, setUsed, refOf };
 }
 
 const useStyles = stylesFor(({ colors, space, column }) =>

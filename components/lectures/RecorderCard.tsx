@@ -1,24 +1,23 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "@/components/common/AppText";
 import { Button } from "@/components/common/Button";
 import { ButtonRow, Card } from "@/components/common/Layout";
-import { Banner, StatusLine } from "@/components/common/States";
-import { stylesFor } from "@/context/look";
+import { Banner } from "@/components/common/States";
+import { stylesFor, useLook } from "@/context/look";
 import { useServices } from "@/context/services";
 import { useAction } from "@/hooks/useAction";
 import { useRecorder, useRecorderPhase } from "@/hooks/useRecorder";
 import { useWords } from "@/hooks/useWords";
 import type { Refusal } from "@/services/lectures/recorder";
 import type { Recording } from "@/utils/records/recording";
-import { clockText, durationText } from "@/utils/wording";
 import { LevelBars } from "./LevelBars";
-import { useRecorderStatus } from "./useRecordingStatus";
+import { RecorderClock } from "./RecorderClock";
 
 /** Record and Stop are one button, so that a screen reader's focus stays on it. */
 export function RecorderCard({ onSaved }: { onSaved?(recording: Recording): void }) {
   const styles = useStyles();
   const { t, words } = useWords();
+  const { low } = useLook();
   const { lectures, narrator } = useServices();
   const phase = useRecorderPhase();
   const { busy, run } = useAction();
@@ -36,8 +35,8 @@ export function RecorderCard({ onSaved }: { onSaved?(recording: Recording): void
 
   return (
     <Card style={phase ? styles.live : styles.idle}>
-      {phase && <Clock />}
-      {phase && <LevelBars />}
+      {phase && !low && <RecorderClock />}
+      {phase && !low && <LevelBars />}
       <Button
         {...words(phase ? "recorder.stop" : "recorder.record")}
         variant="filled"
@@ -47,29 +46,11 @@ export function RecorderCard({ onSaved }: { onSaved?(recording: Recording): void
         busy={busy || phase === "saving"}
         onPress={() => run(phase ? stop : start)}
       />
+      {/* Where few lines fit, a clock above Stop would push it off the screen. */}
+      {phase && low && <RecorderClock />}
       {phase && <LiveControls />}
       {refusal && <Refused refusal={refusal} onLeave={() => setRefusal(null)} />}
     </Card>
-  );
-}
-
-function Clock() {
-  const styles = useStyles();
-  const { t } = useWords();
-  const status = useRecorderStatus();
-  const seconds = useRecorder(({ progress }) => progress && Math.floor(progress.elapsedSec));
-  const [shown, setShown] = useState(seconds ?? 0);
-  if (seconds !== undefined && seconds !== shown) setShown(seconds);
-  if (!status) return null;
-  // A label that changed every second would be read out again and again.
-  const spoken = durationText(t, shown - (shown % (shown < 60 ? 10 : 60)));
-  return (
-    <View accessible role="timer" aria-label={`${status.text}, ${spoken}`} style={styles.clock}>
-      <StatusLine {...status} />
-      <AppText centered variant="display" style={styles.digits}>
-        {clockText(t, shown)}
-      </AppText>
-    </View>
   );
 }
 
@@ -112,6 +93,7 @@ function Refused({ refusal, onLeave }: { refusal: Refusal; onLeave(): void }) {
       {(refusal === "microphone" || refusal === "notifications") && (
         <Button
           {...words("common.openSettings")}
+          size="small"
           icon="settings-outline"
           onPress={() => void notices.attempt(device.system.openSettings().then(onLeave))}
         />
@@ -124,8 +106,6 @@ const useStyles = stylesFor(({ colors, space }) =>
   StyleSheet.create({
     idle: { borderWidth: 0, paddingHorizontal: 0, paddingVertical: 0, backgroundColor: colors.background },
     live: { borderWidth: 2, borderColor: colors.primary },
-    clock: { alignItems: "center" },
-    digits: { fontVariant: ["tabular-nums"] },
     // A finger that misses Pause or Bookmark must not land on Stop.
     apart: { gap: space.sm, marginTop: space.lg },
   }),

@@ -1,46 +1,31 @@
-import { StyleSheet, View } from "react-native";
-import { AppText } from "@/components/common/AppText";
+import { StyleSheet } from "react-native";
 import { Control } from "@/components/common/Control";
-import { Title } from "@/components/common/Frame";
 import { Icon } from "@/components/common/Icon";
+import { ItemHeading } from "@/components/items/ItemHeading";
 import { RenameSheet } from "@/components/library/RenameSheet";
-import { stylesFor, useLook } from "@/context/look";
+import { useLook } from "@/context/look";
 import { useSheet } from "@/hooks/useSheet";
 import { useWords } from "@/hooks/useWords";
 import type { Recording } from "@/utils/records/recording";
-import { dateText, durationText, languageName } from "@/utils/wording";
+import { languageName } from "@/utils/wording";
+import { recordingFacts } from "./recordingFacts";
 
 export function RecordingHeading({ recording }: { recording: Recording }) {
-  const styles = useStyles();
   const { t, words } = useWords();
   const { language } = useLook();
   const sheet = useSheet();
   const facts = [
-    dateText(t, language, recording.createdAt),
-    recording.durationSec > 0 && durationText(t, recording.durationSec),
+    ...recordingFacts(t, language, recording),
     recording.language && languageName(t, recording.language),
   ];
   return (
-    <View>
-      <View style={styles.line}>
-        <Title>{recording.title}</Title>
-        <Control {...words("recordings.editTitle")} style={styles.pencil} onPress={sheet.open}>
-          <Icon name="pencil" />
-        </Control>
-      </View>
-      <AppText variant="caption" color="textMuted">
-        {facts.filter(Boolean).join(" · ")}
-      </AppText>
+    <ItemHeading title={recording.title} facts={facts}>
+      <Control {...words("recordings.editTitle")} style={styles.pencil} onPress={sheet.open}>
+        <Icon name="pencil" />
+      </Control>
       <RenameSheet sheet={sheet} item={recording} />
-    </View>
+    </ItemHeading>
   );
 }
 
-const useStyles = stylesFor(({ narrow }) =>
-  StyleSheet.create({
-    line: narrow
-      ? { alignItems: "flex-start" }
-      : { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
-    pencil: { alignItems: "center", justifyContent: "center" },
-  }),
-);
+const styles = StyleSheet.create({ pencil: { alignItems: "center", justifyContent: "center" } });

@@ -1,11 +1,13 @@
 import { memo } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/common/Button";
 import { StatusLine } from "@/components/common/States";
+import { ON_WEB } from "@/components/common/web";
 import { BlockView } from "@/components/reader/BlockView";
 import type { BlockProps } from "@/components/reader/Paragraph";
 import { SectionCard } from "@/components/reader/SectionCard";
 import { stylesFor } from "@/context/look";
+import { useCondition } from "@/context/services";
 import type { TimeSpan } from "@/contract/results";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import type { ShownText } from "@/hooks/useLectureTexts";
@@ -45,6 +47,8 @@ const TimedParagraph = memo(function TimedParagraph(props: BlockProps & Timing &
   const { text, bookmarks, player, ...block } = props;
   const styles = useStyles();
   const { t, words } = useWords();
+  // A phone's screen reader has the time's button as the paragraph's action, which halves the swipes through a lecture.
+  const hasAction = useCondition("screenReader") && !ON_WEB;
   const start = text.times?.[block.index]?.[0] ?? 0;
   const span = spanOf(text.times ?? [], block.index);
   const inSpan = (seconds: number) => seconds >= span.start && seconds < span.end;
@@ -70,15 +74,16 @@ const TimedParagraph = memo(function TimedParagraph(props: BlockProps & Timing &
     <>
       {gaps.filter((gap) => gap.start < start).map(gapMark)}
       {player ? (
-        <Button
-          {...playFrom}
-          text={time}
-          variant="text"
-          size="small"
-          icon="play-circle-outline"
-          style={styles.time}
-          onPress={() => player.play(start)}
-        />
+        <View aria-hidden={hasAction} style={styles.time}>
+          <Button
+            {...playFrom}
+            text={time}
+            variant="text"
+            size="small"
+            icon="play-circle-outline"
+            onPress={() => player.play(start)}
+          />
+        </View>
       ) : (
         <StatusLine tone="textMuted" icon="time-outline" text={time} />
       )}

@@ -61,5 +61,5 @@ export function CourseFilter() {
 }
 
 const useStyles = stylesFor(({ space }) =>
-  StyleSheet.create({ chip: { alignSelf: "flex-start", gap: space.sm, paddingHorizontal: space.md } }),
+  StyleSheet.create({ chip: { gap: space.sm, paddingHorizontal: space.md } }),
 );

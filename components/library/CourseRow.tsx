@@ -3,6 +3,7 @@ import { Confirm } from "@/components/common/Confirm";
 import { RowGroup } from "@/components/common/Layout";
 import { MenuSheet } from "@/components/common/MoreMenu";
 import { Row } from "@/components/common/Row";
+import type { ViewRef } from "@/context/focus";
 import { useServices } from "@/context/services";
 import type { Course } from "@/hooks/useCourses";
 import { useSelectedCourse } from "@/hooks/useRecords";
@@ -12,7 +13,7 @@ import { RenameSheet } from "./RenameSheet";
 import { useCourseActions } from "./useCourseActions";
 
 /** A course, and what can be done with it. */
-export function CourseRow({ course }: { course: Course }) {
+export function CourseRow({ course, ref }: { course: Course; ref: ViewRef }) {
   const { library, notices } = useServices();
   const { t, words } = useWords();
   const { select, ask } = useCourseActions();
@@ -32,6 +33,7 @@ export function CourseRow({ course }: { course: Course }) {
     <>
       <RowGroup>
         <Row
+          ref={ref}
           icon="folder-outline"
           label={course.title}
           hint={t("common.more.hint")}

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/common/AppText";
 import { Button } from "@/components/common/Button";
 import { Chip, Choices } from "@/components/common/Chips";
@@ -14,8 +14,9 @@ import { useServices, useSetting } from "@/context/services";
 import { useKeyboardShown } from "@/hooks/useKeyboardShown";
 import { useReaderState } from "@/hooks/useReading";
 import { useSheet } from "@/hooks/useSheet";
+import { useTextWidth } from "@/hooks/useTextWidth";
 import { useWords } from "@/hooks/useWords";
-import { PINNED_SCALE, TYPE } from "@/theme/type";
+import { PINNED_SCALE } from "@/theme/type";
 import { positionIn, sectionOf, startOf, STEP_UNITS } from "@/utils/sections";
 import { SpeedChoices } from "./SpeedChoices";
 
@@ -101,13 +102,12 @@ export function Dock({ home }: { home?: string }) {
   );
 }
 
-/** Whether each of these words fits in a chip beside the three circles, judged by an average letter's width. */
+/** Whether each of these words fits in a chip beside the three circles. */
 function useRoomFor(texts: string[]): boolean {
-  const { size, space, fontScale } = useLook();
-  const { width } = useWindowDimensions();
+  const { size, space, width } = useLook();
+  const widthOf = useTextWidth("body", PINNED_SCALE);
   const room = (width - size.dockLarge - 2 * size.dockSmall) / 2 - 3 * space.sm - space.xs;
-  const letter = TYPE.body.size * Math.min(fontScale, PINNED_SCALE);
-  return texts.every((text) => text.length * letter * (/[\u0900-\uffff]/.test(text) ? 1 : 0.54) <= room);
+  return texts.every((text) => widthOf(text, { bold: true }) <= room);
 }
 
 const useStyles = stylesFor(({ colors, space, size }) =>

@@ -1,6 +1,8 @@
-import type { ReactNode } from "react";
+import { useRef, type ReactNode } from "react";
+import type { View } from "react-native";
 import { Heading } from "@/components/common/Heading";
 import { Card, Spread } from "@/components/common/Layout";
+import { CardHeadingContext } from "@/context/focus";
 import { useReader } from "@/context/reading";
 import { useReaderState } from "@/hooks/useReading";
 import { phraseAt, startOf, type Section } from "@/utils/sections";
@@ -15,14 +17,19 @@ interface SectionCardProps extends SectionTextProps {
 
 /** An AI text under its heading. Speak/Stop comes before the text, so that silence is one swipe from the heading. */
 export function SectionCard({ title, children, ...text }: SectionCardProps) {
+  const heading = useRef<View>(null);
   return (
     <Card>
       <Spread>
-        <Heading color="primaryText">{title}</Heading>
+        <Heading ref={heading} color="primaryText">
+          {title}
+        </Heading>
         {text.section.blocks.length > 0 && <SpeakSection section={text.section} />}
       </Spread>
-      <SectionText key={text.section.id} {...text} />
-      {children}
+      <CardHeadingContext value={heading}>
+        <SectionText key={text.section.id} {...text} />
+        {children}
+      </CardHeadingContext>
     </Card>
   );
 }

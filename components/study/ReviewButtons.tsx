@@ -1,6 +1,7 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 import { Button, type ButtonProps } from "@/components/common/Button";
+import { FootBar } from "@/components/common/FootBar";
 import { stylesFor } from "@/context/look";
 import { useAction } from "@/hooks/useAction";
 import { useStack } from "@/hooks/useStack";
@@ -23,31 +24,23 @@ export function ReviewButtons({ sitting }: { sitting: Sitting }) {
   };
   const obstacle = { question: t("review.showFirst"), answer: undefined, finished: t("review.noneDue") };
   return (
-    <View style={styles.bar}>
-      <View style={styles.buttons}>
-        <Button
-          {...words("review.again")}
-          icon="refresh"
-          maxScale={PINNED_SCALE}
-          unavailable={obstacle[stage]}
-          onPress={grade(false)}
-          style={styles.button}
-        />
-        <Button {...main[stage]} variant="filled" maxScale={PINNED_SCALE} style={styles.button} />
-      </View>
-    </View>
+    <FootBar style={styles.buttons}>
+      <Button
+        {...words("review.again")}
+        icon="refresh"
+        maxScale={PINNED_SCALE}
+        unavailable={obstacle[stage]}
+        onPress={grade(false)}
+        style={styles.button}
+      />
+      <Button {...main[stage]} variant="filled" maxScale={PINNED_SCALE} style={styles.button} />
+    </FootBar>
   );
 }
 
-const useStyles = stylesFor(({ colors, space, column, narrow }) =>
+const useStyles = stylesFor(({ space, narrow }) =>
   StyleSheet.create({
-    bar: { borderTopWidth: 1, borderColor: colors.divider, backgroundColor: colors.surface },
-    buttons: {
-      ...column,
-      flexDirection: narrow ? "column" : "row",
-      gap: space.sm,
-      paddingVertical: space.sm,
-    },
+    buttons: { flexDirection: narrow ? "column" : "row", gap: space.sm },
     button: narrow ? {} : { flex: 1 },
   }),
 );

@@ -23,7 +23,7 @@ export function Lesson({ tutorial: { index, topic, title, main, more, voice } }:
     <>
       <View ref={top} collapsable={false} style={styles.top}>
         {!low && <RingedMark topic={topic} />}
-        <Title>{title}</Title>
+        <Title centered={!low}>{title}</Title>
       </View>
       <Card>
         <Spread>

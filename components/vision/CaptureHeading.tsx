@@ -1,8 +1,7 @@
 import { Image } from "expo-image";
-import { StyleSheet, View } from "react-native";
-import { AppText } from "@/components/common/AppText";
+import { StyleSheet } from "react-native";
 import { Control } from "@/components/common/Control";
-import { Title } from "@/components/common/Frame";
+import { ItemHeading } from "@/components/items/ItemHeading";
 import { stylesFor, useLook } from "@/context/look";
 import { useFileUri } from "@/hooks/useItem";
 import { useStack } from "@/hooks/useStack";
@@ -12,19 +11,16 @@ import { dateText, titleOf } from "@/utils/wording";
 
 /** The title and date, and the open page's photo, which opens larger. */
 export function CaptureHeading({ capture, image }: { capture: Capture; image?: string | null }) {
-  const styles = useStyles();
   const { t } = useWords();
   const { language } = useLook();
   return (
-    <View style={styles.heading}>
-      <View style={styles.text}>
-        <Title variant="subtitle">{titleOf(t, capture)}</Title>
-        <AppText variant="caption" color="textMuted">
-          {dateText(t, language, capture.createdAt)}
-        </AppText>
-      </View>
+    <ItemHeading
+      title={titleOf(t, capture)}
+      variant="subtitle"
+      facts={[dateText(t, language, capture.createdAt)]}
+    >
       {image && <Thumbnail capture={capture} file={image} />}
-    </View>
+    </ItemHeading>
   );
 }
 
@@ -43,12 +39,8 @@ function Thumbnail({ capture, file }: { capture: Capture; file: string }) {
   );
 }
 
-const useStyles = stylesFor(({ colors, space, corner, narrow }) =>
+const useStyles = stylesFor(({ colors, corner }) =>
   StyleSheet.create({
-    heading: narrow
-      ? { alignItems: "flex-start", gap: space.sm }
-      : { flexDirection: "row", alignItems: "center", gap: space.md },
-    text: narrow ? { alignSelf: "stretch" } : { flex: 1 },
     photo: { width: 57, height: 76, borderWidth: 1, borderColor: colors.outline, borderRadius: corner.small },
   }),
 );

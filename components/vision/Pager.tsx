@@ -6,6 +6,7 @@ import { useServices } from "@/context/services";
 import type { ShownPage } from "@/hooks/useCapturePages";
 import { useStack } from "@/hooks/useStack";
 import { useWords } from "@/hooks/useWords";
+import { PINNED_SCALE } from "@/theme/type";
 import type { Capture, Page } from "@/utils/records/capture";
 
 interface PagerProps {
@@ -33,6 +34,7 @@ export function Pager({ capture, pages, open, turnTo }: PagerProps) {
       <Chip
         {...words("capture.pageOf", { number: open.number, total })}
         onPress={() => stack.navigate("Pages", { captureId: capture.id })}
+        maxScale={PINNED_SCALE}
         style={styles.middle}
       />
       <RoundButton {...words("capture.nextPage")} icon="chevron-forward" onPress={() => turn(1)} />

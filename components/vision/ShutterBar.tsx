@@ -79,7 +79,7 @@ export function TorchSwitch({ taking: { access, torch, setTorch } }: { taking: P
         style={[styles.torch, torch && styles.lit]}
       >
         <Icon name={torch ? "flashlight" : "flashlight-outline"} color={ink} />
-        <AppText bold color={ink}>
+        <AppText bold fitted color={ink}>
           {control.label}
         </AppText>
       </Control>

@@ -2,8 +2,9 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "@/components/common/AppText";
 import { Button } from "@/components/common/Button";
-import { Title } from "@/components/common/Frame";
+import { BackButton, Title } from "@/components/common/Frame";
 import { Icon } from "@/components/common/Icon";
+import { Spread } from "@/components/common/Layout";
 import { EmptyState } from "@/components/common/States";
 import { stylesFor, useLook } from "@/context/look";
 import { useServices } from "@/context/services";
@@ -22,18 +23,26 @@ function usePreviewHeight(): number {
 export function CameraBackdrop({ taking: { running, shutter, torch, fail } }: { taking: PhotoTaking }) {
   const styles = useStyles();
   const { Preview } = useServices().device.camera;
-  const { top } = useSafeAreaInsets();
+  const { top, left, right } = useSafeAreaInsets();
+  const side = -Math.max(left, right);
   const height = usePreviewHeight();
   return (
-    <View aria-hidden style={[styles.backdrop, { height }]}>
+    <View aria-hidden style={[styles.backdrop, { height, top: -top, start: side, end: side }]}>
       {running && <Preview ref={shutter} torch={torch} onError={fail} />}
       <View style={[styles.statusBar, { height: top }]} />
     </View>
   );
 }
 
+interface ViewfinderProps {
+  title: string;
+  taking: PhotoTaking;
+  /** It is not a tab, so it has Back. */
+  back?: boolean;
+}
+
 /** The clear space through which the backdrop shows, or the reason that there is nothing to see. */
-export function Viewfinder({ title, taking: { access } }: { title: string; taking: PhotoTaking }) {
+export function Viewfinder({ title, taking: { access }, back }: ViewfinderProps) {
   const styles = useStyles();
   const { size, narrow, low } = useLook();
   const { t, words } = useWords();
@@ -48,6 +57,11 @@ export function Viewfinder({ title, taking: { access } }: { title: string; takin
   if (problem) {
     return (
       <View style={styles.problem}>
+        {back && (
+          <View style={styles.start}>
+            <BackButton />
+          </View>
+        )}
         <Title>{title}</Title>
         <EmptyState icon="videocam-off-outline" text={problem}>
           {access === "denied" && (
@@ -65,9 +79,18 @@ export function Viewfinder({ title, taking: { access } }: { title: string; takin
   const room = screen.height - insets.bottom - size.mainButton * (narrow ? 4.5 : 2.75);
   return (
     <View style={[styles.window, { minHeight: Math.min(previewHeight, room) - insets.top }]}>
-      <View style={[styles.pill, styles.title]}>
-        <Title variant="body">{title}</Title>
-      </View>
+      <Spread style={styles.top}>
+        {back && (
+          <View style={[styles.pill, styles.tight]}>
+            <BackButton />
+          </View>
+        )}
+        <View style={styles.pill}>
+          <Title variant="body" maxScale={PINNED_SCALE}>
+            {title}
+          </Title>
+        </View>
+      </Spread>
       {!low && (
         <View aria-hidden style={styles.pill}>
           <Icon name="scan-outline" color="text" size={20} />
@@ -82,7 +105,7 @@ export function Viewfinder({ title, taking: { access } }: { title: string; takin
 
 const useStyles = stylesFor(({ colors, space, corner, gutter }) =>
   StyleSheet.create({
-    backdrop: { position: "absolute", top: 0, left: 0, right: 0, backgroundColor: colors.divider },
+    backdrop: { position: "absolute", backgroundColor: colors.divider },
     statusBar: { opacity: 0.85, backgroundColor: colors.background },
     problem: { paddingHorizontal: gutter, paddingTop: space.md, backgroundColor: colors.background },
     window: { alignItems: "center", justifyContent: "space-between", gap: space.sm, padding: space.md },
@@ -98,6 +121,8 @@ const useStyles = stylesFor(({ colors, space, corner, gutter }) =>
       borderRadius: corner.card,
       backgroundColor: colors.surface,
     },
-    title: { alignSelf: "flex-start" },
+    tight: { paddingHorizontal: space.xs, paddingVertical: 0 },
+    top: { alignSelf: "stretch" },
+    start: { alignSelf: "flex-start", marginStart: -space.sm },
   }),
 );

@@ -1,0 +1,13 @@
+import type { TFunction } from "i18next";
+import type { ItemRecord } from "@/utils/records/items";
+import { dateText, durationText, fullDateText } from "@/utils/wording";
+
+/** A recording's date and length. Until it is renamed its title is its date, which is not said twice. */
+export const recordingFacts = (
+  t: TFunction,
+  language: string,
+  { title, createdAt, durationSec }: ItemRecord<"recording">,
+) => [
+  title !== fullDateText(language, createdAt) && dateText(t, language, createdAt),
+  durationSec > 0 && durationText(t, durationSec),
+];
