@@ -29,7 +29,7 @@ export interface StoredLibrary {
 }
 
 /** What an item is made from. `file` stores a value or bytes in its folder, and returns the name. */
-interface Makings {
+export interface Makings {
   sampler: Sampler;
   number: number;
   base: Omit<Item<"course">, "kind" | "title" | "body">;
@@ -37,7 +37,7 @@ interface Makings {
 }
 
 /** A library of any size. The same seed gives the same one. Its text is of a real length, and its media are tiny. */
-export function sampleLibrary(sizes: Sizes): StoredLibrary {
+export function sampleLibrary(sizes: Sizes, adapt?: (item: Item, makings: Makings) => void): StoredLibrary {
   const { captures, lectures, chats, lectureMinutes = 50, chatMessages = 6, seed } = sizes;
   const { keys, files }: StoredLibrary = { keys: new Map(), files: new Map() };
   const sampler = new Sampler(seed);
@@ -57,7 +57,9 @@ export function sampleLibrary(sizes: Sizes): StoredLibrary {
         );
         return name;
       };
-      const item = itemSchema.parse(make({ sampler, number: index + 1, base, file }));
+      const makings = { sampler, number: index + 1, base, file };
+      const item = itemSchema.parse(make(makings));
+      adapt?.(item, makings);
       settle(item);
       const { body, ...record } = item;
       files.set(pathOf(item, itemFileName(item.revision)), serialize(item));

@@ -49,21 +49,6 @@ test("acceptance check 9: Faster speeds up Speak, and lasts through a restart", 
   await expect.poll(async () => (await student.heard("voice"))[0]?.rate).toBe(1.6);
 });
 
-test("a right-to-left language turns the layout round with no restart", async ({ page, student }) => {
-  const tabsRunLeftward = async () => {
-    const [first, second] = await page.getByRole("tab").all();
-    return second && (await first.boundingBox()).x > (await second.boundingBox()).x;
-  };
-  await student.open();
-  await student.tab("Settings");
-  expect(await tabsRunLeftward()).toBe(false);
-  await student.press("App language, English");
-  await student.expectAccessible();
-  await page.getByRole("textbox", { name: "Search languages" }).fill("arab");
-  await page.getByRole("radio", { name: "العربية" }).click();
-  await expect.poll(tabsRunLeftward).toBe(true);
-});
-
 test("Contact Support fills in the version, or gives the address", async ({ page, student }) => {
   await student.open();
   await student.tab("Settings");

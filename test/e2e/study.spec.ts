@@ -26,42 +26,39 @@ test("by screen reader, a student asks about a long lecture, plays the source, a
   await student.hears("Transcript ready");
 
   const ear = listener(page);
-  const use = async (phrase, direction?) => {
-    await ear.goTo(phrase, direction);
-    await ear.activate();
-  };
-  await use("button, More", "previous");
-  await use("button, Ask about this");
+  await ear.use("button, More", "previous");
+  await ear.use("button, Ask about this");
   await ear.goTo("Draws on: Plant biology");
   await student.expectAccessible();
   await ear.goTo("Ask a study question");
   await ear.type("What is rubisco?");
-  await use("button, Send");
+  await ear.use("button, Send");
   await student.hears("Its first step depends on an enzyme called rubisco.", "screenReader");
   await student.hears("Only parts of your material were read", "screenReader");
   await student.expectAccessible();
 
   const cited = await secondsOn(student.button(/^Plant biology, \d/));
-  await use("button, Plant biology, ", "previous");
+  await ear.use("button, Plant biology, ", "previous");
   await expect(student.button("Pause audio")).toBeVisible();
   const played = (await secondsOn(student.sees(/^\d[\d:]+$/))) - cited;
   expect([played >= 0, played < 30]).toEqual([true, true]);
-  await use("button, Back, ", "previous");
-  await expect.poll(() => ear.current()).toContain("button, Plant biology, ");
+  await ear.landsOn("heading, Plant biology");
+  await ear.use("button, Back, ", "previous");
+  await ear.landsOn("button, Plant biology, ");
 
-  await use("button, Back, ", "previous");
-  await use("button, Plant biology");
-  await use("button, More", "previous");
-  await use("button, Quiz me");
+  await ear.use("button, Back, ", "previous");
+  await ear.landsOn("button, More");
+  await ear.activate();
+  await ear.use("button, Quiz me");
   await student.hears("Cards ready", "screenReader");
   await student.expectAccessible();
 
   await student.setOffline(true);
-  await use("button, Review");
+  await ear.use("button, Review");
   await student.hears("How does the next sentence end?", "screenReader");
   const left = async () => parseInt(await student.sees(/cards? left/).innerText());
   const before = await left();
-  await use("button, Show answer");
+  await ear.use("button, Show answer");
   expect(await ear.current()).toContain("button, Got it");
   await expect(student.sees((await student.heard("screenReader")).at(-1).text)).toBeVisible();
   await student.expectAccessible();

@@ -1,4 +1,6 @@
+import { expect } from "@playwright/test";
 import { readFileSync } from "node:fs";
+import { APPEAR_MS } from "@/context/focus";
 import { installSwiping } from "./swiping";
 
 const BROWSER_BUILD = require.resolve("@guidepup/virtual-screen-reader/browser.js");
@@ -7,7 +9,10 @@ const BROWSER_BUILD = require.resolve("@guidepup/virtual-screen-reader/browser.j
 export function listener(page) {
   async function run(gesture, ...values) {
     if (!(await page.evaluate(() => "swiping" in window))) {
-      await page.evaluate(installSwiping, readFileSync(BROWSER_BUILD, "utf8"));
+      await page.evaluate(installSwiping, {
+        source: readFileSync(BROWSER_BUILD, "utf8"),
+        appearMs: APPEAR_MS,
+      });
     }
     return page.evaluate(([name, given]) => window.swiping[name](...given), [gesture, values]);
   }
@@ -23,6 +28,16 @@ export function listener(page) {
     /** Every phrase landed on and every announcement, in order. */
     transcript: () => run("transcript"),
 
+    /** Waits for the app to put the focus on a phrase. */
+    landsOn: (pattern) => expect.poll(() => run("focused")).toMatch(pattern),
+
+    /** Swipes to a control and activates it. Resolves with the number of swipes. */
+    async use(pattern, direction?) {
+      const swipes = await this.goTo(pattern, direction);
+      await this.activate();
+      return swipes;
+    },
+
     /** Swipes until the phrase holds a text or matches a pattern, and resolves with the number of swipes. */
     async goTo(pattern, direction: "next" | "previous" = "next") {
       const passed = [];
@@ -34,4 +49,12 @@ export function listener(page) {
       throw new Error(`Swiped to the edge without hearing ${pattern}:\n${passed.join("\n")}`);
     },
   };
+}
+
+/** Opens the app with a screen reader running, which starts on the Vision tab's title. */
+export async function listen(student, library?) {
+  await student.open({ settings: { autoRead: false }, query: { screenReader: "1" }, library });
+  const ear = listener(student.page);
+  await ear.landsOn("heading, Vision");
+  return ear;
 }

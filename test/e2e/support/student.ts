@@ -2,6 +2,7 @@ import AxeBuilder from "@axe-core/playwright";
 import { test as base, expect } from "@playwright/test";
 import { randomUUID } from "node:crypto";
 import { storedSettings } from "@/dev/sample/settings";
+import { storeInBrowser } from "@/dev/sample/storeInBrowser";
 
 /** What a student does and hears, over one page with an install id of its own. */
 class Student {
@@ -10,13 +11,16 @@ class Student {
   constructor(public page) {}
 
   /** Opens the app past the tutorial. `query` plays the phone's settings, and `settings: null` is a first launch. */
-  async open({ settings = {}, query = {} } = {}) {
+  async open({ settings = {}, query = {}, library = undefined } = {}) {
     if (settings) {
       const text = storedSettings({ installId: this.installId, ...settings });
       await this.page.addInitScript((stored) => (localStorage.settings ??= stored), text);
     }
     await this.page.goto(`/?${new URLSearchParams({ speechMs: "1", ...query })}`);
     await expect(this.page.getByRole("heading", { level: 1 })).toBeVisible();
+    if (!library) return;
+    await storeInBrowser(this.page, library);
+    await expect(this.page.getByRole("tablist")).toBeVisible();
   }
 
   button(name) {
@@ -26,8 +30,7 @@ class Student {
   /** Text on the screen in front, and not in the live region. */
   sees(text) {
     return this.page
-      .getByRole("main")
-      .or(this.page.getByRole("dialog"))
+      .locator("main:not([inert]), [role=dialog]")
       .getByText(text)
       .filter({ visible: true })
       .first();
@@ -58,9 +61,13 @@ class Student {
     await this.ask(question);
   }
 
+  cameraReady() {
+    return this.page.waitForFunction(() => document.querySelector("video")?.readyState === 4);
+  }
+
   /** Presses Capture, once the camera has a picture. */
   async shoot(button = "Capture") {
-    await this.page.waitForFunction(() => document.querySelector("video")?.readyState === 4);
+    await this.cameraReady();
     await this.press(button);
   }
 
@@ -96,23 +103,26 @@ class Student {
     await this.page.evaluate(() => navigator.connection.dispatchEvent(new Event("change")));
   }
 
-  /** No axe violation, and no control under 48 pt. */
-  async expectAccessible() {
-    const { violations } = await new AxeBuilder({ page: this.page }).setLegacyMode().analyze();
-    expect(
-      violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`)),
-    ).toEqual([]);
+  /** Each axe violation, and each control under 48 pt. */
+  async barriers() {
+    const axe = new AxeBuilder({ page: this.page }).setLegacyMode().options({ resultTypes: ["violations"] });
+    const { violations } = await axe.analyze();
     const small = await this.page
-      .locator(
-        "button, input, textarea, [role=button], [role=tab], [role=radio], [role=switch], [role=checkbox], [role=slider]",
-      )
+      .locator("button, input, textarea, [aria-description]")
       .filter({ visible: true })
       .evaluateAll((controls) =>
         controls
           .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < 48)
-          .map((control) => control.ariaLabel),
+          .map((control) => `under 48 pt: ${control.ariaLabel}`),
       );
-    expect(small).toEqual([]);
+    return [
+      ...violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`)),
+      ...small,
+    ];
+  }
+
+  async expectAccessible() {
+    expect(await this.barriers()).toEqual([]);
   }
 }
 

@@ -2,12 +2,10 @@
  * Runs in the page. It drives the virtual screen reader as a phone's is driven: a swipe passes over containers and
  * a control's own text, stays inside a dialog, stops at the screen's edge, and starts from where the app put the focus.
  */
-export async function installSwiping(source) {
+export async function installSwiping({ source, appearMs }) {
   const { Virtual } = await import(URL.createObjectURL(new Blob([source], { type: "text/javascript" })));
   const ROLES = ["button", "heading", "img", "link", "progressbar", "slider", "timer"];
   const ONE_STOP = `input, textarea, img, ${ROLES.map((role) => `[role=${role}]`)}`;
-  const FOCUS_SETTLES_MS = 500;
-
   const landings = [];
   let cursor = null;
 
@@ -58,15 +56,21 @@ export async function installSwiping(source) {
     return all;
   }
 
+  /** Timers run in order, so however slow the machine, this one ends after any that the app has set to move the focus. */
+  async function settle() {
+    await new Promise(requestAnimationFrame);
+    await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 2000 }));
+    await new Promise((resolve) => setTimeout(resolve, appearMs));
+  }
+
   async function perform(gesture) {
     await survey();
     await within(cursor, gesture);
-    await new Promise(requestAnimationFrame);
-    await new Promise((resolve) => setTimeout(resolve, FOCUS_SETTLES_MS));
+    await settle();
   }
 
   document.addEventListener("focusin", ({ target }) => land(stopOf(target)));
-  await new Promise((resolve) => setTimeout(resolve, FOCUS_SETTLES_MS));
+  await settle();
   await land(stopOf(document.activeElement));
 
   window.swiping = {
@@ -77,6 +81,8 @@ export async function installSwiping(source) {
     activate: () => perform((reader) => reader.act()),
     type: (text) => perform((reader) => reader.type(text)),
     current: () => survey().then(() => phraseOf(cursor)),
+    // A cursor that has lost its stop falls to the first, which must not pass for the app's doing.
+    focused: () => (cursor?.contains(document.activeElement) ? phraseOf(cursor) : "nothing"),
     transcript() {
       const announced = window.deskRobin.heard.filter(({ by }) => by === "screenReader");
       return Promise.all([...landings, ...announced].sort((a, b) => a.at - b.at).map(({ text }) => text));
