@@ -2,7 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
 import { useCondition, useServices } from "@/context/services";
 
-export type CameraAccess = "checking" | "granted" | "denied" | "failed";
+type CameraAccess = "checking" | "granted" | "denied" | "failed";
 
 /** Asks for the camera once, and looks again whenever the student comes back, as from the phone's settings. */
 export function useCameraAccess() {

@@ -6,7 +6,7 @@ import { pathOf } from "@/services/library/folder";
 import type { Item, ItemRef, Kind } from "@/utils/records/items";
 import { useAwaited } from "./useAwaited";
 
-export interface Opened<K extends Kind> {
+interface Opened<K extends Kind> {
   item?: Item<K>;
   problem?: "gone" | "damaged";
 }

@@ -8,7 +8,7 @@ import { useAwaited } from "./useAwaited";
 const PAGE = 10;
 
 /** `record` is null if the item is damaged. */
-export interface Listed<K extends Kind> {
+interface Listed<K extends Kind> {
   entry: Entry<K>;
   record: ItemRecord<K> | null;
 }

@@ -10,7 +10,7 @@ export interface Words {
 type Holder<Key, Leaf extends string> = Key extends `${infer Parent}.${Leaf}` ? Parent : never;
 
 /** A key that has both a label and a hint under it. */
-export type ControlKey = Holder<ParseKeys, "label"> & Holder<ParseKeys, "hint">;
+type ControlKey = Holder<ParseKeys, "label"> & Holder<ParseKeys, "hint">;
 
 type Translate = (key: string, values?: Record<string, string | number>) => string;
 

@@ -1,7 +1,8 @@
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Frame } from "@/components/common/Frame";
 import { Spread } from "@/components/common/Layout";
-import { ShutterBar, TorchSwitch } from "@/components/vision/ShutterBar";
+import { ShutterBar } from "@/components/vision/ShutterBar";
+import { TorchSwitch } from "@/components/vision/TorchSwitch";
 import { CameraBackdrop, Viewfinder } from "@/components/vision/Viewfinder";
 import { stylesFor } from "@/context/look";
 import { useServices } from "@/context/services";

@@ -21,7 +21,7 @@ export interface Lettering {
 }
 
 /** What the page's edges, a card and an icon take from a line of the largest text. */
-const BESIDE_TEXT = 64;
+const BESIDE_TEXT = 80;
 
 export function letteringStyle(look: Look, lettering: Lettering): TextStyle {
   const { variant = "body", color = "text", language = look.language, maxScale = Infinity } = lettering;

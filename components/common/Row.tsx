@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { DialogContext } from "@/context/dialog";
 import { stylesFor, useLook } from "@/context/look";
 import { useWords } from "@/hooks/useWords";
-import { AppText } from "./AppText";
+import { AppText, letteringStyle } from "./AppText";
 import { Control, type PressProps } from "./Control";
 import { Icon, type IconName } from "./Icon";
 import { StatusLine, type Status } from "./States";
@@ -74,12 +74,14 @@ interface RowTextProps extends Pick<RowProps, "icon" | "label" | "language"> {
 
 function RowText({ icon, label, caption, language, children }: RowTextProps) {
   const styles = useStyles();
-  const { narrow } = useLook();
+  const look = useLook();
+  // A label in another direction still lines up with the rows round it.
+  const { textAlign } = letteringStyle(look, {});
   return (
     <>
-      {icon && !narrow && <Icon name={icon} />}
+      {icon && !look.narrow && <Icon name={icon} />}
       <View style={styles.text}>
-        <AppText bold fitted language={language}>
+        <AppText bold fitted language={language} style={{ textAlign }}>
           {label}
         </AppText>
         {caption !== "" && (

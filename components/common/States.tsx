@@ -5,7 +5,7 @@ import { stylesFor, useLook } from "@/context/look";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 
-export type Tone = "success" | "warning" | "danger" | "textMuted";
+type Tone = "success" | "warning" | "danger" | "textMuted";
 
 export const TONE_ICONS: Record<Tone, IconName> = {
   success: "checkmark-circle",
@@ -97,9 +97,10 @@ export function ProgressBar({ text, fraction }: { text: string; fraction: number
 /** An empty list or a failed screen: what is so, and what to do next. */
 export function EmptyState({ icon, text, children }: { icon: IconName; text: string; children?: ReactNode }) {
   const styles = useStyles();
+  const { low } = useLook();
   return (
     <View style={styles.empty}>
-      <Icon name={icon} size={48} />
+      {!low && <Icon name={icon} size={48} />}
       <AppText centered color="textMuted">
         {text}
       </AppText>
@@ -108,7 +109,7 @@ export function EmptyState({ icon, text, children }: { icon: IconName; text: str
   );
 }
 
-const useStyles = stylesFor(({ colors, space, corner, narrow }) =>
+const useStyles = stylesFor(({ colors, space, corner, narrow, low }) =>
   StyleSheet.create({
     status: { flexDirection: "row", alignItems: "center", gap: space.xs, maxWidth: "100%" },
     line: narrow
@@ -123,6 +124,6 @@ const useStyles = stylesFor(({ colors, space, corner, narrow }) =>
     },
     track: { marginTop: space.sm, borderWidth: 1, borderColor: colors.outline, borderRadius: corner.round },
     fill: { height: space.sm, borderRadius: corner.round, backgroundColor: colors.primary },
-    empty: { alignItems: "center", gap: space.md, paddingVertical: space.lg },
+    empty: { alignItems: "center", gap: space.md, paddingVertical: low ? space.sm : space.lg },
   }),
 );

@@ -3,11 +3,9 @@ import { AppText } from "@/components/common/AppText";
 import { Turned } from "@/components/common/Directed";
 import { RoundButton } from "@/components/common/RoundButton";
 import { stylesFor, useLook, type Look } from "@/context/look";
+import { useTextWidth } from "@/hooks/useTextWidth";
 import { useWords } from "@/hooks/useWords";
 import { MOVES, type Move } from "@/utils/explore/moves";
-
-/** Past this text size, a word no longer fits under each of four buttons. */
-const CAPTIONS_UP_TO = 1.2;
 
 interface MovePadProps {
   kind: "formula" | "table";
@@ -18,8 +16,14 @@ interface MovePadProps {
 
 export function MovePad({ kind, direction, onMove }: MovePadProps) {
   const styles = useStyles();
-  const { low, fontScale } = useLook();
+  const { low, width, gutter } = useLook();
   const { t, words } = useWords();
+  const widthOf = useTextWidth("caption");
+  const captioned =
+    !low &&
+    MOVES.flatMap((move) => t(`explore.${kind}.${move}.label`).split(" ")).every(
+      (word) => widthOf(word) < (width - 2 * gutter) / MOVES.length,
+    );
   return (
     <Turned direction={direction} style={styles.pad}>
       {MOVES.map((move) => (
@@ -29,7 +33,7 @@ export function MovePad({ kind, direction, onMove }: MovePadProps) {
             icon={`arrow-${move}`}
             onPress={() => onMove(move)}
           />
-          {!low && fontScale <= CAPTIONS_UP_TO && (
+          {captioned && (
             <AppText aria-hidden centered variant="caption" color="textMuted">
               {t(`explore.${kind}.${move}.label`)}
             </AppText>

@@ -23,8 +23,9 @@ interface TableRowsProps extends Omit<TableRowProps, "row" | "widths" | "ref"> {
 }
 
 /** A grid that scrolls sideways, or at large text a card for each row. */
-export function TableRows({ current, ...shared }: TableRowsProps) {
-  const { table } = shared;
+export function TableRows(props: TableRowsProps) {
+  const { current, ...shared } = props;
+  const { table, language } = props;
   const styles = useStyles();
   const { narrow, fontScale, readingScale, space } = useLook();
   const { words } = useWords();
@@ -62,7 +63,7 @@ export function TableRows({ current, ...shared }: TableRowsProps) {
           onPress={() => show({ from: Math.max(0, from - step), to }, from - 1)}
         />
       )}
-      <Sideways width={width} direction={directionOf(shared.language)} style={!stacked && styles.grid}>
+      <Sideways width={width} direction={directionOf(language)} style={!stacked && styles.grid}>
         {rows.map((row) => (
           <TableRow
             key={row}

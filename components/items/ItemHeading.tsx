@@ -25,7 +25,7 @@ export function ItemHeading({ title, variant, facts, children }: ItemHeadingProp
         <View style={styles.text}>
           {!narrow && heading}
           {caption !== "" && (
-            <AppText variant="caption" color="textMuted">
+            <AppText fitted variant="caption" color="textMuted">
               {caption}
             </AppText>
           )}

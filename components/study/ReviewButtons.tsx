@@ -2,9 +2,10 @@ import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 import { Button, type ButtonProps } from "@/components/common/Button";
 import { FootBar } from "@/components/common/FootBar";
-import { stylesFor } from "@/context/look";
+import { stylesFor, useLook } from "@/context/look";
 import { useAction } from "@/hooks/useAction";
 import { useStack } from "@/hooks/useStack";
+import { useTextWidth } from "@/hooks/useTextWidth";
 import { useWords } from "@/hooks/useWords";
 import type { Sitting } from "@/services/study/sitting";
 import { PINNED_SCALE } from "@/theme/type";
@@ -14,6 +15,7 @@ export function ReviewButtons({ sitting }: { sitting: Sitting }) {
   const styles = useStyles();
   const { t, words } = useWords();
   const { run } = useAction();
+  const stacked = useStacked();
   const stack = useStack();
   const stage = useStore(sitting.state, ({ queue, side }) => (queue?.length ? side : "finished"));
   const grade = (knew: boolean) => () => run(() => sitting.grade(knew));
@@ -24,23 +26,32 @@ export function ReviewButtons({ sitting }: { sitting: Sitting }) {
   };
   const obstacle = { question: t("review.showFirst"), answer: undefined, finished: t("review.noneDue") };
   return (
-    <FootBar style={styles.buttons}>
+    <FootBar style={[styles.buttons, !stacked && styles.line]}>
       <Button
         {...words("review.again")}
         icon="refresh"
         maxScale={PINNED_SCALE}
         unavailable={obstacle[stage]}
         onPress={grade(false)}
-        style={styles.button}
+        style={!stacked && styles.half}
       />
-      <Button {...main[stage]} variant="filled" maxScale={PINNED_SCALE} style={styles.button} />
+      <Button {...main[stage]} variant="filled" maxScale={PINNED_SCALE} style={!stacked && styles.half} />
     </FootBar>
   );
 }
 
-const useStyles = stylesFor(({ space, narrow }) =>
-  StyleSheet.create({
-    buttons: { flexDirection: narrow ? "column" : "row", gap: space.sm },
-    button: narrow ? {} : { flex: 1 },
-  }),
+/** Whether a word of any of the labels is too wide for half a line. */
+function useStacked(): boolean {
+  const { t } = useWords();
+  const { narrow, width, gutter, size } = useLook();
+  const widthOf = useTextWidth("body", PINNED_SCALE);
+  const labels = (["again", "show", "known", "done"] as const).map((name) => t(`review.${name}.label`));
+  const room = width / 2 - gutter - size.row;
+  return (
+    narrow || labels.flatMap((label) => label.split(" ")).some((word) => widthOf(word, { bold: true }) > room)
+  );
+}
+
+const useStyles = stylesFor(({ space }) =>
+  StyleSheet.create({ buttons: { gap: space.sm }, line: { flexDirection: "row" }, half: { flex: 1 } }),
 );

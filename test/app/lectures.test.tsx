@@ -60,6 +60,27 @@ test("acceptance check 4: two minutes are recorded and transcribed, and not read
   expectLabelledControls();
 });
 
+test("a recording that is under way shows in the other tabs, until it stops", async () => {
+  const { microphone } = await onAudioTab({});
+  await press("Record");
+  await press("Chat", "tab");
+  await step(() => microphone.hear(72));
+  expect(screen.getByRole("timer", { name: "Recording, 1 minute" })).toHaveTextContent(/1:12/);
+  await press("Audio", "tab");
+  await press("Stop");
+  await press("Back");
+  await press("Chat", "tab");
+  expect(screen.queryByRole("timer")).toBeNull();
+});
+
+test("with a screen reader, each paragraph of a transcript is one swipe, and plays by an action", async () => {
+  await withTranscript(transcribed(), { conditions: { screenReader: true } });
+  expect(screen.queryByRole("button", { name: /^Play from/ })).toBeNull();
+  expect(screen.getByLabelText(/^Cells need energy/).props.accessibilityActions.at(-1).label).toMatch(
+    /^Play from/,
+  );
+});
+
 test("acceptance check 5: an offline recording waits, and goes by itself", async () => {
   const { relay, device, speaker } = await recorded({ conditions: { online: false } });
   expect(speaker.texts()).toEqual(["Recording stopped", "Will transcribe when online"]);

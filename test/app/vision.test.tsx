@@ -133,6 +133,14 @@ test("Delete asks first, and Cancel keeps the capture", async () => {
   expect(screen.getByText(/No captures yet/)).toBeTruthy();
 });
 
+test("the photo is zoomed by buttons, and each level is announced", async () => {
+  const { screenReader } = await described();
+  await press("Photo");
+  await press("Zoom in");
+  expect(screenReader.announced.at(-1)).toBe("Zoom level 2");
+  expectLabelledControls();
+});
+
 test("a double-check lists where the readings differ, and never calls one correct", async () => {
   const { relay, speaker } = await described([paragraph("A worksheet."), paragraph("Take 3 from 11.")]);
   const check = async (sentence) => {

@@ -4,9 +4,7 @@ import { expect, test } from "./support/student";
 /** Gets an answer with a screen reader running, and goes offline. The cursor is left on the answer's heading. */
 async function listenOffline(student, question, query = {}) {
   await student.open({ settings: { autoRead: false }, query: { screenReader: "1", ...query } });
-  await student.tab("Chat");
-  await student.press("New Chat");
-  await student.ask(question);
+  await student.chat(question);
   await student.hears("Answer ready");
   await student.setOffline(true);
   const ear = listener(student.page);

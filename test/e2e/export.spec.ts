@@ -10,9 +10,7 @@ const NAME = "Explain photosynthesis _b_1_2__b_ 光合";
 
 test("a chat exports as a PDF, a web page and plain text, offline", async ({ student, page }) => {
   await student.open({ settings: { autoRead: false }, query: { screenReader: "1" } });
-  await student.tab("Chat");
-  await student.press("New Chat");
-  await student.ask(QUESTION);
+  await student.chat(QUESTION);
   await expect(student.button("Copy")).toBeVisible();
   await expect(student.button("Stop answering")).toBeHidden();
   await student.setOffline(true);

@@ -1,6 +1,6 @@
 import sharp from "sharp";
 
-export const WORKSHEET = [
+const WORKSHEET = [
   "Biology worksheet",
   "Plants use light to make sugar.",
   "Roots take water from the soil.",
