@@ -25,16 +25,23 @@ async function arrange({ before }) {
 
 const perform = ({ act }, app) => app.notices.attempt(act(app, phone)).then(settled);
 
+/** Most faults leave a library that has been played to its end before. */
+const endings = new Map();
+
 /** What the student has at the next launch, and once the relay has answered all that is owed. */
 async function outcomeOf(storage) {
   const app = await launch({ storage: storage.clone(), ...OFFLINE });
   const atLaunch = await portraitOf(app);
   expect(app.failures).toEqual([]);
   await expectNothingAstray(app);
-  await answerAll(app);
-  await expectNothingInProgress(app);
-  await retryAll(app);
-  return { atLaunch, atLast: await portraitOf(app) };
+  const key = atLaunch.join();
+  if (!endings.has(key) || THOROUGH > 1) {
+    await answerAll(app);
+    await expectNothingInProgress(app);
+    await retryAll(app);
+    endings.set(key, await portraitOf(app));
+  }
+  return { atLaunch, atLast: endings.get(key) };
 }
 
 /** The outcomes without the operation, and with it. */

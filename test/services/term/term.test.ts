@@ -2,8 +2,9 @@ import fc from "fast-check";
 import { answerAll } from "@/test/support/answers";
 import { expectNothingAstray, expectNothingInProgress } from "@/test/support/audit";
 import { seeded, THOROUGH } from "@/test/support/faults";
-import { EVENTS, TOUCHES } from "./steps";
+import { EVENTS } from "./events";
 import { Term } from "./term";
+import { TOUCHES } from "./touches";
 
 jest.useFakeTimers();
 

@@ -32,6 +32,15 @@ export class Term {
     return this.app.device.conditions.getState();
   }
 
+  get calls() {
+    return this.app.relay.open;
+  }
+
+  /** The id of the one under way, if there is one. */
+  get recordings() {
+    return [this.app.lectures.recorder.state.getState().id].filter(Boolean);
+  }
+
   newName(what) {
     return `${what} ${(this.names += 1)}`;
   }
