@@ -77,3 +77,18 @@ test("the layout check finds each kind of fault", async ({ student, page }) => {
     await style.evaluate((element) => element.remove());
   }
 });
+
+test("a toast stands clear of the title, and of what is pinned under the page", async ({ student, page }) => {
+  await student.open();
+  await student.chat("");
+  const edges = async (locator) => {
+    const { y, height } = await locator.boundingBox();
+    return [y, y + height];
+  };
+  const parts = [page.getByRole("heading"), student.button("Type a question first."), student.button("Send")];
+  await expect(async () => {
+    await student.press("Send");
+    const downward = (await Promise.all(parts.map(edges))).flat();
+    expect(downward).toEqual(downward.toSorted((a, b) => a - b));
+  }).toPass();
+});
