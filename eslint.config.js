@@ -64,6 +64,19 @@ module.exports = defineConfig([
   forbid(["server/**/*.ts"], folders([...LAYERS.slice(1), "dev", "test", "scripts"])),
   {
     files: ["{app,components}/**/*.tsx"],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            ":matches(JSXElement, JSXFragment) > JSXExpressionContainer > Literal, JSXText[value=/\\S/]",
+          message: "Text comes from locales/, and a phone refuses even a space outside AppText.",
+        },
+      ],
+    },
+  },
+  {
+    files: ["{app,components}/**/*.tsx"],
     ignores: ["components/common/**"],
     rules: {
       "no-restricted-imports": [

@@ -31,7 +31,6 @@ function CourseList() {
   const refOf = useNeighbourFocus(courses?.map(({ id }) => id));
   return (
     <>
-      {" "}
       {courses?.length === 0 && <EmptyState icon="folder-open-outline" text={t("courses.empty")} />}
       {courses?.map((course) => (
         <CourseRow key={course.id} ref={refOf(course.id)} course={course} />

@@ -7,6 +7,14 @@ import { settled } from "./launch";
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
+/** Text outside a Text, which a browser shows and a phone refuses. */
+const strayText = (tree) =>
+  [tree ?? []]
+    .flat()
+    .flatMap((node) =>
+      typeof node === "string" ? node : /Text/.test(node.type) ? [] : strayText(node.children),
+    );
+
 /** Does something to the app, and lets it settle. */
 export async function step(action = () => undefined) {
   await act(async () => {
@@ -15,6 +23,7 @@ export async function step(action = () => undefined) {
   });
   await act(() => jest.advanceTimersByTimeAsync(1));
   await act(settled);
+  expect(strayText(screen.toJSON())).toEqual([]);
 }
 
 export const wait = (ms) => step(() => jest.advanceTimersByTimeAsync(ms));
