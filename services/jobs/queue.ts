@@ -52,7 +52,7 @@ export class JobQueue {
     around.library.events.on("saved", (item) => this.follow(item, item));
     around.library.events.on("removed", (ref) => this.follow(ref));
     around.conditions.subscribe(({ foreground }) => {
-      for (const task of foreground ? [] : this.tasks.values()) {
+      for (const task of foreground ? [] : this.running()) {
         task.backgrounded = true;
         around.crashGuard.clear(task.key);
       }
@@ -102,10 +102,14 @@ export class JobQueue {
     this.show(task, undefined);
   }
 
+  private running(): Task[] {
+    return [...this.tasks.values()].filter((task) => task.controller);
+  }
+
   private advance(): void {
     const { online, foreground } = this.around.conditions.getState();
     if (!online || !this.handlers) return;
-    const running = [...this.tasks.values()].filter((task) => task.controller);
+    const running = this.running();
     for (const task of this.tasks.values()) {
       const handler = this.handlers[task.job.type];
       if (task.controller || task.timer || (task.backgrounded && !foreground)) continue;

@@ -90,6 +90,16 @@ test("a request that the system suspends is not a failure, and goes again on ret
   expect(app.speaker.texts()).toEqual([]);
 });
 
+test("pages that wait their turn go on while the phone is locked", async () => {
+  const app = await launch();
+  await capture(app, 5);
+  await set(app, { foreground: false });
+  expect(app.relay.calls).toHaveLength(3);
+  await answer(app, TEXT);
+  await answer(app, TEXT);
+  expect(app.relay.calls).toHaveLength(5);
+});
+
 test("deleting cancels the request, and a late answer brings nothing back", async () => {
   const app = await launch();
   const item = await capture(app);
