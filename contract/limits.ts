@@ -21,7 +21,8 @@ export const LIMITS = {
   /** An earlier answer or description that is sent back as context. */
   contextChars: 40_000,
 
-  audioBytes: 1024 * MB,
+  /** An iPhone holds an upload in memory twice. */
+  audioBytes: 500 * MB,
   /** Three hours, and a minute for a recorder that stops late. */
   audioSeconds: 3 * 3600 + 60,
   summaryChars: 600_000,

@@ -21,7 +21,7 @@ function importing(take, bytes = 1) {
 
 test.each([
   ["a document's bytes", 50 * MB, (bytes) => importing(importDocument, bytes)],
-  ["a recording's bytes", 1024 * MB, (bytes) => importing(importRecording, bytes)],
+  ["a recording's bytes", 500 * MB, (bytes) => importing(importRecording, bytes)],
   [
     "a recording's seconds",
     3 * 3600 + 60,

@@ -86,7 +86,7 @@ describe("each limit of the contract, just under and just over", () => {
     return { file: Buffer.concat(Array(Math.floor(size / 0.128)).fill(silence)) };
   });
 
-  // By its declared length, since a test should not write two gigabytes.
+  // By its declared length, since a test should not write a gigabyte.
   limit("audioBytes", [100, 413], async (size, relay) => {
     const length = size + maxBodyBytes("transcribe") - LIMITS.audioBytes;
     const { req, answer } = beginUpload(relay.url, "transcribe", {
