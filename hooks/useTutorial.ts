@@ -1,11 +1,11 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useState } from "react";
-import { BackHandler, Platform } from "react-native";
 import { TUTORIAL_PAGES } from "@/constants/tutorial";
 import { useServices, useSetting } from "@/context/services";
 import { useAction } from "./useAction";
 import { useRecital } from "./useRecital";
 import { useStack } from "./useStack";
+import { useSystemBack } from "./useSystemBack";
 import { useWords } from "./useWords";
 
 export type Tutorial = ReturnType<typeof useTutorial>;
@@ -36,14 +36,10 @@ export function useTutorial() {
   );
 
   // On a first run nothing is behind the tutorial, so Android's Back would leave the app from any page.
-  useFocusEffect(
+  useSystemBack(
     useCallback(() => {
-      if (Platform.OS !== "android" || index === 0) return;
-      const back = BackHandler.addEventListener("hardwareBackPress", () => {
-        turnTo(index - 1);
-        return true;
-      });
-      return () => back.remove();
+      if (index > 0) turnTo(index - 1);
+      return index > 0;
     }, [index]),
   );
 

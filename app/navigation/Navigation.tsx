@@ -55,7 +55,12 @@ export function Navigation() {
     >
       <Stack.Navigator
         initialRouteName={first}
-        screenOptions={{ headerShown: false, animation: reduceMotion ? "none" : "default" }}
+        screenOptions={{
+          headerShown: false,
+          animation: reduceMotion ? "none" : "default",
+          // From iOS 26 a swipe anywhere would go back, even one on a slider or a wide table.
+          fullScreenGestureEnabled: false,
+        }}
       >
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Tutorial" component={TutorialScreen} />

@@ -12,6 +12,8 @@ import { PINNED_SCALE } from "@/theme/type";
 
 const ICONS = { Vision: "eye", Audio: "mic", Chat: "chatbubbles", Settings: "settings" } as const;
 
+type Line = readonly (keyof typeof ICONS)[];
+
 /** In pairs, so that four tabs that do not fit on one line make two even ones. */
 const PAIRS = [
   ["Vision", "Audio"],
@@ -22,7 +24,7 @@ const PAIRS = [
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const { words } = useWords();
-  const icons = useIconPlace();
+  const { lines, icons } = useArrangement();
   const recording = useRecorderPhase() !== undefined;
   const current = state.routes[state.index]?.name;
   return (
@@ -30,11 +32,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       {recording && current !== "Audio" && <RecorderStrip />}
       <View
         {...(Platform.OS === "ios" ? { accessibilityRole: "tabbar" } : { role: "tablist" })}
+        collapsable={false}
         style={[styles.bar, { marginHorizontal: Math.max(insets.left, insets.right) }]}
       >
-        {PAIRS.map((pair) => (
-          <View key={pair[0]} style={styles.pair}>
-            {pair.map((name) => {
+        {lines.map((line) => (
+          <View key={line[0]} style={[styles.line, lines.length === 1 && styles.wrapping]}>
+            {line.map((name) => {
               const chosen = current === name;
               const tab = words(`tabs.${name}`);
               const ink = chosen ? "primaryText" : "textMuted";
@@ -64,22 +67,25 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 /** Icons stand above their labels, unless that would make the bar take too much from the page. */
-function useIconPlace(): "above" | "beside" | "none" {
+function useArrangement(): { lines: readonly Line[]; icons: "above" | "beside" | "none" } {
   const { width, space, size, narrow, low } = useLook();
   const { words } = useWords();
   const widthOf = useTextWidth("caption", PINNED_SCALE);
-  const fit = (names: readonly (keyof typeof ICONS)[], margin: number) =>
+  const fit = (names: Line, margin: number) =>
     names.reduce((sum, name) => sum + widthOf(words(`tabs.${name}`).label) + margin, 0) <= width - space.sm;
-  if (fit(PAIRS.flat(), size.target) && low && !narrow) return "beside";
-  if (fit(PAIRS.flat(), space.sm)) return "above";
-  return PAIRS.every((pair) => fit(pair, size.target)) ? "beside" : "none";
+  const all = PAIRS.flat();
+  if (fit(all, size.target) && low && !narrow) return { lines: [all], icons: "beside" };
+  if (fit(all, space.sm)) return { lines: [all], icons: "above" };
+  return { lines: PAIRS, icons: PAIRS.every((pair) => fit(pair, size.target)) ? "beside" : "none" };
 }
 
 const useStyles = stylesFor(({ colors, space, corner }) =>
   StyleSheet.create({
     ground: { borderTopWidth: 1, borderColor: colors.divider, backgroundColor: colors.surface },
-    bar: { flexDirection: "row", flexWrap: "wrap", padding: space.xs },
-    pair: { flexDirection: "row", flexGrow: 1, maxWidth: "100%" },
+    bar: { padding: space.xs },
+    line: { flexDirection: "row" },
+    // The widths that chose one line were guesses.
+    wrapping: { flexWrap: "wrap" },
     tab: {
       flexGrow: 1,
       flexShrink: 1,

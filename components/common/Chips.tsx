@@ -42,7 +42,7 @@ interface ChoicesProps<Value> {
 export function Choices<Value>({ label, options, value, onChange }: ChoicesProps<Value>) {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <View role="radiogroup" aria-label={label} collapsable={false} style={styles.group}>
       {options.map((option) => (
         <Chip
           key={String(option.value)}

@@ -65,7 +65,7 @@ export function Dialog({ sheet, title, children }: DialogProps) {
       visible={sheet.visible}
       animationType={reduceMotion || ON_WEB ? "none" : "fade"}
       supportedOrientations={["portrait", "landscape"]}
-      onRequestClose={dismiss}
+      onRequestClose={() => narrator.escape() || dismiss()}
       onDismiss={closed}
       onShow={shown}
       // In a browser only the top one is a dialog, and what is under it would be read as part of the page.

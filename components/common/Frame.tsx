@@ -8,6 +8,7 @@ import { useServices } from "@/context/services";
 import { useToastFloor } from "@/context/toastFloor";
 import { useKeyboardShown } from "@/hooks/useKeyboardShown";
 import { useStack } from "@/hooks/useStack";
+import { useSystemBack } from "@/hooks/useSystemBack";
 import { useWords } from "@/hooks/useWords";
 import { PINNED_SCALE } from "@/theme/type";
 import type { Lettering } from "./AppText";
@@ -40,6 +41,7 @@ export function Frame({ place, action, footer, children }: FrameProps) {
     scope.enter();
     return () => scope.leave();
   }, [inFront, scope]);
+  useSystemBack(narrator.escape);
   const setToastFloor = useToastFloor();
   const [floor, setFloor] = useState(0);
   useEffect(() => {
@@ -60,7 +62,6 @@ export function Frame({ place, action, footer, children }: FrameProps) {
         // A browser keeps the other tabs in the page, where a keyboard would find their controls.
         {...webProps({ inert: !inFront })}
       >
-        {" "}
         {!place && (
           <Spread style={styles.header}>
             <BackButton />

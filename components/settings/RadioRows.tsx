@@ -5,7 +5,7 @@ import { RowGroup } from "@/components/common/Layout";
 /** Rows of which one is chosen. */
 export function RadioRows({ label, children }: { label: string; children: ReactNode }) {
   return (
-    <View role="radiogroup" aria-label={label}>
+    <View role="radiogroup" aria-label={label} collapsable={false}>
       <RowGroup>{children}</RowGroup>
     </View>
   );

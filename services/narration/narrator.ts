@@ -57,7 +57,7 @@ export class Narrator {
   alert(text: string): void {
     const { screenReader, foreground } = this.device.conditions.getState();
     this.silence();
-    if (screenReader && foreground) this.post(text);
+    if (screenReader && foreground) this.post(text, { urgent: true });
     else this.speak(text);
   }
 
@@ -100,6 +100,9 @@ export class Narrator {
     return sounding;
   }
 
+  /** A screen reader's escape gesture, which on Android is Back, silences before it leaves. Tells whether it did. */
+  readonly escape = (): boolean => this.device.conditions.getState().screenReader && this.silence();
+
   private hush(): void {
     if (!this.performing) return;
     this.performing = false;
@@ -137,8 +140,8 @@ export class Narrator {
     });
   }
 
-  private post(text: string): void {
-    const spoken = this.device.screenReader.announce(text);
+  private post(text: string, options?: { urgent: boolean }): void {
+    const spoken = this.device.screenReader.announce(text, options);
     if (!this.device.conditions.getState().screenReader) return;
     this.announcing.add(spoken);
     void spoken.then(() => this.announcing.delete(spoken) && this.proceed());

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { BackHandler, Platform } from "react-native";
 import { fakeDevice } from "@/test/fakes/device";
 import { heading, paragraph } from "@/test/fakes/relay";
 import {
@@ -17,8 +18,8 @@ const PAGE = [
   paragraph("Add the halves.", "Show your work."),
 ];
 
-async function described(blocks = PAGE) {
-  const app = await renderApp();
+async function described(blocks = PAGE, options = {}) {
+  const app = await renderApp(options);
   await press("Capture");
   await step(() => app.relay.last.answer(blocks));
   await step(() => app.speaker.finish());
@@ -120,6 +121,18 @@ test("the escape gesture silences the voice before it goes back", async () => {
   await escape();
   expect(screen.queryByRole("button", { name: "Retake" })).toBeNull();
 });
+
+if (Platform.OS === "android") {
+  test("with TalkBack, the system's Back silences the voice before it goes back", async () => {
+    const listen = jest.spyOn(BackHandler, "addEventListener");
+    const { speaker } = await described(PAGE, { conditions: { screenReader: true } });
+    const [, back] = listen.mock.lastCall;
+    await press("Speak");
+    await step(() => expect(back()).toBe(true));
+    expect(speaker.queue).toEqual([]);
+    expect(back()).toBe(false);
+  });
+}
 
 test("Delete asks first, and Cancel keeps the capture", async () => {
   const { device } = await described();

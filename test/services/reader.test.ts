@@ -186,6 +186,13 @@ describe("arriving text", () => {
     expect(speaker.texts()).toEqual(["5 minutes left"]);
   });
 
+  test("an alert interrupts the screen reader", async () => {
+    const { narrator, screenReader } = await reading(AWAITED, { conditions: { screenReader: true } });
+    const announce = jest.spyOn(screenReader, "announce");
+    narrator.alert("5 minutes left");
+    expect(announce).toHaveBeenLastCalledWith("5 minutes left", { urgent: true });
+  });
+
   test("the voice waits for an announcement, a notice waits for the voice, and an error pauses it", async () => {
     const { reader, speaker, narrator, screenReader, device } = await reading(AWAITED, {
       conditions: { screenReader: true },
