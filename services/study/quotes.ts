@@ -32,7 +32,7 @@ async function contentAt(
   return { role: "page", section, number, text: await read(page.description) };
 }
 
-/** Null if the source has been deleted or damaged, or no longer has those words in that place. */
+/** Null if the source has been deleted or damaged, or no longer has those words. */
 export const readQuote = (library: Library, citation: Citation): Promise<Quoted | null> =>
   library
     .view(citation.source, async (item, folder) => {

@@ -1,8 +1,8 @@
 import type { Block } from "@/contract/blocks";
+import { comparable } from "@/contract/findQuote";
 import { plainText } from "@/contract/plainText";
 import type { QuizCard, Side } from "@/utils/records/cards";
 import { citationKey } from "./citations";
-import { comparable } from "./findQuote";
 import { fingerprintOf } from "./fingerprint";
 
 export type TypedCard = Record<Side, string>;

@@ -1,7 +1,7 @@
+import { comparable, findQuote, type Comparable } from "@/contract/findQuote";
 import type { Citation } from "@/utils/records/grounding";
 import type { Place } from "@/utils/sections";
 import { piecesOf, type Excerpt, type Sentence } from "./excerpts";
-import { comparable, findQuote, type Comparable } from "./findQuote";
 import { fingerprintOf } from "./fingerprint";
 
 function citationAt({ source, sentences, text }: Excerpt, from: number, to: number): Citation | null {
@@ -48,12 +48,15 @@ const indexIn = (sentences: readonly Sentence[], { place: cited }: Citation) =>
 export const isCitedBy = (excerpt: Excerpt, citation: Citation) =>
   excerpt.source.id === citation.source.id && indexIn(excerpt.sentences, citation) >= 0;
 
-/** The source's own words at a citation, and where they stand. Null if other words stand there now. */
+/** The source's own words at a citation, and where they stand. Null if the source no longer has them. */
 export function quoteIn(sentences: readonly Sentence[], citation: Citation): Sentence | null {
-  const index = indexIn(sentences, citation);
-  const first = sentences[index];
-  const text = piecesOf(sentences.slice(index, index + citation.sentences))
-    .join("")
-    .slice(citation.from, citation.to);
-  return first && fingerprintOf(text) === citation.fingerprint ? { ...first, text } : null;
+  // Sentences move when a gap before them is filled.
+  for (const index of [indexIn(sentences, citation), ...sentences.keys()]) {
+    const first = sentences[index];
+    const text = piecesOf(sentences.slice(index, index + citation.sentences))
+      .join("")
+      .slice(citation.from, citation.to);
+    if (first && fingerprintOf(text) === citation.fingerprint) return { ...first, text };
+  }
+  return null;
 }

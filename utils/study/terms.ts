@@ -1,6 +1,6 @@
+import { HAN, KANA, runsOf, spacedWords, THAI } from "@/contract/scripts";
 import { fold } from "@/utils/fold";
 import { spread } from "./excerpts";
-import { HAN, KANA, runsOf, spacedWords, THAI } from "./scripts";
 
 const HANGUL = /^[\uac00-\ud7af]/;
 

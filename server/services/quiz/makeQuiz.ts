@@ -1,5 +1,6 @@
+import { comparable, findQuote } from "@/contract/findQuote";
 import type { QuizRequest } from "@/contract/requests";
-import type { Quiz } from "@/contract/results";
+import type { Quiz, Quote } from "@/contract/results";
 import { type Ask, gatherReplies } from "@/server/services/gatherReplies";
 import { readMarkdown } from "@/server/services/reading/readMarkdown";
 import { RelayError } from "@/server/services/relayError";
@@ -27,11 +28,21 @@ function inBatches(passages: Passages, maxChars: number): Passages[] {
   return batches.map((batch) => batch.passages);
 }
 
+/** The phone drops each card whose quote is not in the material, which must never leave half a set. */
+function mostlyTrue(cards: { quote: Quote }[], passages: Passages): boolean {
+  const texts = new Map(passages.map(({ id, text }) => [id, comparable(text)]));
+  const invented = cards.filter(({ quote }) => {
+    const text = texts.get(quote.passage);
+    return !text || !findQuote(text, comparable(quote.text));
+  });
+  return invented.length === 0 || 2 * invented.length < cards.length;
+}
+
 /** Null if the reply is malformed. */
 async function askForCards(ask: Ask, batch: QuizRequest): Promise<Quiz["cards"] | null> {
   const reply = await ask(quizPrompt(batch));
   const written = reply.truncated ? null : parseCards(reply.text, batch.passages);
-  if (!written) return null;
+  if (!written || !mostlyTrue(written, batch.passages)) return null;
   const read = async (markdown: string) => (await readMarkdown(markdown, batch.language)).blocks;
   const cards = await Promise.all(
     written.map(async ({ question, answer, quote }) => ({

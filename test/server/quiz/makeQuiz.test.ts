@@ -75,6 +75,7 @@ for (const [fault, reply] of Object.entries({
   "an empty answer": card(1) + card(2, "Why?", " "),
   "a passage that was not sent": card(1) + card(2) + card(7),
   "a passage left out": card(1),
+  "half its quotes invented": card(1) + card(2).replace("rule of", "law of"),
 })) {
   test(`a reply with ${fault} is asked for once more, and then fails`, async () => {
     const replies = [reply, card(1) + card(2)];

@@ -1,7 +1,7 @@
 import fc from "fast-check";
+import { comparable, findQuote } from "@/contract/findQuote";
 import { quoteChecker, quoteIn } from "@/utils/study/citations";
 import { piecesOf } from "@/utils/study/excerpts";
-import { comparable, findQuote } from "@/utils/study/findQuote";
 import { fingerprintOf } from "@/utils/study/fingerprint";
 
 function shown(source, quote) {
