@@ -19,6 +19,7 @@ import type { Device } from "@/services/device/device";
 import { openServices, type Services } from "@/services/services";
 import { TYPEFACE } from "@/theme/type";
 import { matchLanguage } from "@/utils/languages";
+import { tidy } from "@/utils/tidy";
 import { Crashed } from "./Crashed";
 import { Navigation } from "./navigation/Navigation";
 
@@ -33,7 +34,7 @@ const opened = new WeakMap<Device, Services>();
 
 async function launch(opening: Promise<Device>) {
   // Without its fonts the app still works, in the system's.
-  const fonts = Promise.allSettled([loadAsync(FONTS)]);
+  const fonts = tidy(loadAsync(FONTS));
   const device = await opening;
   try {
     const services = opened.get(device) ?? (await openServices(device));

@@ -26,7 +26,7 @@ export const ERROR_STATUS: Record<ErrorCode, number> = {
 };
 
 /** Narrows a code, so that the app can name the cause in the student's language. */
-export const errorReasonSchema = z.enum([
+const errorReasonSchema = z.enum([
   "not_picture",
   "not_audio",
   "not_document",
@@ -39,7 +39,6 @@ export const errorReasonSchema = z.enum([
   "wrong_password",
   "malformed_reply",
 ]);
-export type ErrorReason = z.infer<typeof errorReasonSchema>;
 
 export const errorBodySchema = z.object({
   error: errorCodeSchema,

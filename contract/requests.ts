@@ -9,7 +9,7 @@ const within = (chars: number) => (passages: { text: string }[]) =>
   passages.reduce((sum, passage) => sum + passage.text.length, 0) <= chars;
 
 export const installIdSchema = z.guid();
-export const questionSchema = z.string().trim().min(1).max(LIMITS.questionChars);
+const questionSchema = z.string().trim().min(1).max(LIMITS.questionChars);
 
 export const describeRequestSchema = z.object({ language });
 export type DescribeRequest = z.infer<typeof describeRequestSchema>;

@@ -1,5 +1,6 @@
 import { createAudioPlayer, type AudioStatus } from "expo-audio";
 import type { Sound, SoundOptions } from "@/services/device/audio";
+import { tidy } from "@/utils/tidy";
 import { setAudioUses } from "./audioMode";
 
 const LOAD_TIMEOUT_MS = 15_000;
@@ -16,7 +17,7 @@ export async function openSound(uri: string, { onStatus, title }: SoundOptions):
     player.pause();
     player.remove();
     player.release();
-    if (title) void Promise.allSettled([setAudioUses({ lockScreen: false })]);
+    if (title) void tidy(setAudioUses({ lockScreen: false }));
   };
 
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -44,7 +45,7 @@ export async function openSound(uri: string, { onStatus, title }: SoundOptions):
     onStatus({ positionSec, phase: sounding ? "playing" : atEnd ? "ended" : "interrupted" });
   };
   if (title) {
-    await Promise.allSettled([setAudioUses({ lockScreen: true })]);
+    await tidy(setAudioUses({ lockScreen: true }));
     player.setActiveForLockScreen(true, { title }, { showSeekBackward: true, showSeekForward: true });
   }
   return {

@@ -8,11 +8,9 @@ import * as Mail from "expo-mail-composer";
 import * as Splash from "expo-splash-screen";
 import { Linking } from "react-native";
 import type { System } from "@/services/device/system";
+import { tidy } from "@/utils/tidy";
 
-/** For comforts that a phone may refuse, and that nothing depends on. */
-const ifPossible = (work: Promise<unknown>) => Promise.allSettled([work]);
-
-export const holdSplash = () => void ifPossible(Splash.preventAutoHideAsync());
+export const holdSplash = () => void tidy(Splash.preventAutoHideAsync());
 
 export const system: System = {
   version: Constants.expoConfig?.version ?? "",
@@ -20,11 +18,11 @@ export const system: System = {
   newId: randomUUID,
   openSettings: () => Linking.openSettings(),
   copy: async (text) => void (await setStringAsync(text)),
-  vibrate: () => void ifPossible(impactAsync(ImpactFeedbackStyle.Medium)),
+  vibrate: () => void tidy(impactAsync(ImpactFeedbackStyle.Medium)),
   keepAwake() {
     const tag = randomUUID();
-    const held = ifPossible(activateKeepAwakeAsync(tag));
-    return () => void ifPossible(held.then(() => deactivateKeepAwake(tag)));
+    const held = tidy(activateKeepAwakeAsync(tag));
+    return () => void tidy(held.then(() => deactivateKeepAwake(tag)));
   },
   hideSplash: () => Splash.hide(),
   async composeMail({ to, subject, body }) {

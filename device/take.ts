@@ -7,6 +7,7 @@ import {
   SILENCE_DB,
 } from "@/constants/recording";
 import type { Take, TakeOptions } from "@/services/device/audio";
+import { tidy } from "@/utils/tidy";
 import { setAudioUses } from "./audioMode";
 
 const WAKE_EVERY_MS = 1000;
@@ -42,7 +43,7 @@ export async function openTake(kit: RecorderKit, { limitSec, onWake }: TakeOptio
   try {
     await recorder.prepareToRecordAsync(OPTIONS);
     // If the input cannot be changed, any microphone is better than none.
-    if (Platform.OS === "ios") await Promise.allSettled([avoidEarbuds(recorder)]);
+    if (Platform.OS === "ios") await tidy(avoidEarbuds(recorder));
     recorder.record({ forDuration: limitSec });
     if (!recorder.isRecording) throw new Error("The microphone did not start");
   } catch (error) {

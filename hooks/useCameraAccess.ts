@@ -1,12 +1,14 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
 import { useCondition, useServices } from "@/context/services";
+import { useWords } from "./useWords";
 
 type CameraAccess = "checking" | "granted" | "denied" | "failed";
 
 /** Asks for the camera once, and looks again whenever the student comes back, as from the phone's settings. */
 export function useCameraAccess() {
   const { camera } = useServices().device;
+  const { t } = useWords();
   const focused = useIsFocused();
   const foreground = useCondition("foreground");
   const active = focused && foreground;
@@ -24,5 +26,7 @@ export function useCameraAccess() {
     check().then(setAccess, () => setAccess("failed"));
   }, [camera, active]);
 
-  return { access, running: active && access === "granted", fail: () => setAccess("failed") };
+  const problem =
+    access === "denied" ? t("vision.denied") : access === "failed" ? t("vision.noCamera") : undefined;
+  return { access, problem, running: active && access === "granted", fail: () => setAccess("failed") };
 }

@@ -1,4 +1,5 @@
 import { useReader } from "@/context/reading";
+import { useCondition } from "@/context/services";
 import type { JobView } from "@/services/jobs/jobView";
 import { sectionFor } from "@/services/reader/sectionFor";
 import { isUnread } from "@/services/vision/documents";
@@ -37,6 +38,7 @@ export function useCapturePages(capture: Capture) {
   const reader = useReader();
   const jobOf = useJobs(capture);
   const viewOf = usePageViews(capture);
+  const online = useCondition("online");
 
   const visited = useReaderState((state) => state.visited ?? undefined);
   const openPage = pageOf(capture, questions.find(({ id }) => id === visited)?.pageId ?? visited) ?? pages[0];
@@ -52,15 +54,18 @@ export function useCapturePages(capture: Capture) {
   const shown = pages.map((page, index): ShownPage => {
     const number = pageNumber(page, index);
     const view = viewOf(page);
-    const text = sectionFor(t, page.id, textOf(page.description), view);
+    // The reader must not wait in silence for a page that is itself waiting for a connection.
+    const pending = view.pending && (online || view.live !== undefined);
+    const text = sectionFor(t, page.id, textOf(page.description), { ...view, pending });
     const hidden = page !== openPage;
-    const missing = hidden && !page.description && !view.pending;
+    const missing = hidden && !page.description && !pending;
+    const absence = view.pending ? "jobs.readDocument.waiting" : "capture.notRead";
     const leadIn = index > 0 ? t("capture.page", { number }) : undefined;
     return {
       page,
       number,
       view,
-      section: { ...text, leadIn, hidden, ...(missing && { notes: [t("capture.notRead")] }) },
+      section: { ...text, leadIn, hidden, ...(missing && { notes: [t(absence)] }) },
     };
   });
   const thread = asked.map((qa) => {

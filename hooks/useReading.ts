@@ -5,6 +5,7 @@ import { useReader } from "@/context/reading";
 import { useServices } from "@/context/services";
 import { Reader, type ReaderState } from "@/services/reader/reader";
 import type { Place, Section } from "@/utils/sections";
+import { tidy } from "@/utils/tidy";
 
 /** The reader of an item's screen. It starts at `place`, or where the student left off, and stops when they leave. */
 export function useItemReader({ id, place, play }: { id: string; place?: Place; play?: boolean }): Reader {
@@ -33,8 +34,7 @@ export function useItemReader({ id, place, play }: { id: string; place?: Place; 
     void memos.get(id).then((memo) => memo.place && !reader.state.getState().place && reader.cue(memo.place));
     return reader.state.subscribe((now, before) => {
       // A place that cannot be saved is not worth breaking into the reading for.
-      if (now.place !== before.place)
-        void Promise.allSettled([memos.set(id, { place: now.place ?? undefined })]);
+      if (now.place !== before.place) void tidy(memos.set(id, { place: now.place ?? undefined }));
     });
   }, [services, reader, id]);
 

@@ -30,6 +30,8 @@ const ROUTE_NAMES = Object.keys(ROUTES) as RouteName[];
 const STREAMS = [
   "With `Accept: text/event-stream`, any POST route answers with server-sent events, and chat always does.",
   "StreamEvent gives each event's name and its JSON data; `message` events are sent with no name.",
+  "Put together, their texts equal the result's `text`. There are two exceptions: a document sends them for its first page",
+  "only, and each page whole in a `page` event, and a transcript or a quiz comes whole in the result.",
   "The last event is `done`, with the route's result, or `error`, with an Error.",
   "A stream that ends with neither has failed.",
 ].join(" ");

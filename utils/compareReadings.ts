@@ -8,6 +8,8 @@ interface Difference {
   second: string;
   /** The sentence that holds it: the first reading's, unless only the second has it. */
   sentence: string;
+  /** Its block's, if that has one of its own. */
+  language?: string;
 }
 
 type Mismatch = [first: Token[], second: Token[]];
@@ -108,12 +110,12 @@ export function compareReadings(first: Block[], second: Block[]): Difference[] {
     ...textMismatches(first, second).flatMap(sentenceBySentence),
     ...figureMismatches(first, second),
   ];
-  const onlyWords = (mismatch: Mismatch) => mismatch.flat().every(({ kind }) => kind === "word");
-  return [...all.filter((mismatch) => !onlyWords(mismatch)), ...all.filter(onlyWords)].map(
-    ([one, other]) => ({
-      first: written(one),
-      second: written(other),
-      sentence: (one[0] ?? other[0])?.sentence ?? "",
-    }),
+  const languages = new Map(
+    [...second, ...first].flatMap(({ sentences, language }) => sentences.map(({ text }) => [text, language])),
   );
+  const onlyWords = (mismatch: Mismatch) => mismatch.flat().every(({ kind }) => kind === "word");
+  return [...all.filter((mismatch) => !onlyWords(mismatch)), ...all.filter(onlyWords)].map(([one, other]) => {
+    const sentence = (one[0] ?? other[0])?.sentence ?? "";
+    return { first: written(one), second: written(other), sentence, language: languages.get(sentence) };
+  });
 }

@@ -1,5 +1,5 @@
 /** Arabic-Indic, Persian, Devanagari, Bengali, Tamil, Thai and full-width. */
-const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xbe6, 0xe50, 0xff10];
+export const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xbe6, 0xe50, 0xff10];
 
 /** The text with 0 to 9 in place of each script's own digits. */
 export const plainDigits = (text: string) =>

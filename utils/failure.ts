@@ -14,6 +14,7 @@ export const failureSchema = errorBodySchema.extend({
     "gone",
     "picture_too_large",
     "camera_failed",
+    "less_complete",
     "no_text",
     "no_new_cards",
     "unexpected",

@@ -1,10 +1,10 @@
+import { ZEROS } from "./digits";
+
 /** Accents, Hebrew and Arabic vowel signs, and Hindi's nukta. Other Indic and Thai marks are letters, and stay. */
 const MARKS =
   /[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u05c4\u05c5\u05c7\u0610-\u061a\u064b-\u065f\u0670\u093c]/g;
 const INVISIBLE = /[\ufe00-\ufe0f\u00ad\u061c\u0640\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 
-/** Arabic, Persian, Devanagari, Bengali and Thai. */
-const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];
 const DIGITS = ZEROS.flatMap((zero) =>
   [..."0123456789"].map((digit, value) => [String.fromCharCode(zero + value), digit] as const),
 );

@@ -3,7 +3,9 @@ import type { Failure } from "./failure";
 import { appLanguageFor } from "./languages";
 import type { ItemRecord } from "./records/items";
 
-export function failureText(t: TFunction, { error, reason, message }: Failure): string {
+export function failureText(t: TFunction, { error, reason, message, retryAfter = 0 }: Failure): string {
+  // Only the relay's daily ceilings ask for so long a wait.
+  if (error === "busy" && retryAfter > 3600) return t("errors.busy_today");
   if (error === "refused" && message) return message;
   return t(`errors.${reason ?? error}`);
 }

@@ -4,6 +4,7 @@ import { Field } from "@/components/common/Field";
 import { StatusLine } from "@/components/common/States";
 import { webProps } from "@/components/common/web";
 import { stylesFor, useLook } from "@/context/look";
+import { useReader } from "@/context/reading";
 import { useCondition, useServices } from "@/context/services";
 import { useAction } from "@/hooks/useAction";
 import { useDraft } from "@/hooks/useDraft";
@@ -26,8 +27,9 @@ export function Composer({ field, memoId, maxLength, unavailable, send }: Compos
   const styles = useStyles();
   const { t, words } = useWords();
   const { notices } = useServices();
-  const [draft, setDraft] = useDraft(memoId);
-  const { run } = useAction();
+  const reader = useReader();
+  const { draft, change, takeOut } = useDraft(memoId);
+  const { busy, run } = useAction();
   const offline = useOfflineReason();
   // A screen reader would say the label twice if it were also the placeholder.
   const screenReader = useCondition("screenReader");
@@ -38,8 +40,9 @@ export function Composer({ field, memoId, maxLength, unavailable, send }: Compos
 
   const submit = () => {
     const obstacle = offline ?? unavailable ?? tooLong ?? (text ? undefined : t("chat.typeFirst"));
-    if (obstacle) notices.warn(obstacle);
-    else run(() => send(text).then(() => setDraft("")));
+    if (obstacle) return notices.warn(obstacle);
+    reader.pause();
+    run(() => send(text).then(takeOut));
   };
 
   return (
@@ -54,7 +57,9 @@ export function Composer({ field, memoId, maxLength, unavailable, send }: Compos
           error={tooLong}
           enterKeyHint="send"
           submitBehavior="blurAndSubmit"
-          onChangeText={setDraft}
+          // A reading that ran on would turn the page that the question is about.
+          onFocus={() => reader.pause()}
+          onChangeText={change}
           onSubmitEditing={submit}
           style={styles.field}
           {...webProps({ rows: draft.length > 20 ? 3 : 1, blurOnSubmit: true })}
@@ -63,6 +68,7 @@ export function Composer({ field, memoId, maxLength, unavailable, send }: Compos
           {...words("chat.send")}
           variant="filled"
           icon="send"
+          busy={busy}
           unavailable={offline ?? unavailable}
           onPress={submit}
         />

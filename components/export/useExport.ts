@@ -3,6 +3,7 @@ import { useServices } from "@/context/services";
 import { useAction } from "@/hooks/useAction";
 import { exportItem, shareExport, type ExportChoice } from "@/services/export/exportItem";
 import type { ItemRef, ListedKind } from "@/utils/records/items";
+import { tidy } from "@/utils/tidy";
 
 const PAGES_BETWEEN_NEWS = 25;
 
@@ -36,7 +37,7 @@ export function useExport(item: ItemRef<ListedKind>, makeWay = (then: () => void
     setFraction(0);
     narrator.announce(t("export.working"), "export");
     const made = exportItem(services, item, choice, { signal, onPage });
-    await Promise.allSettled([made]);
+    await tidy(made);
     if (signal.aborted) return;
     makeWay(() => void notices.attempt(made.then((file) => file && shareExport(services, file))));
   };

@@ -5,7 +5,9 @@ import { stylesFor, useLook } from "@/context/look";
 import { useCondition } from "@/context/services";
 import type { Block } from "@/contract/blocks";
 import { plainText } from "@/contract/plainText";
+import { useCopy } from "@/hooks/useCopy";
 import { useReaderState } from "@/hooks/useReading";
+import { useWords } from "@/hooks/useWords";
 import { directionOf } from "@/utils/languages";
 import { Highlight } from "./Highlight";
 import { Readable } from "./Readable";
@@ -35,10 +37,13 @@ export const useCurrentSentence = ({ section, index }: Pick<BlockProps, "section
 
 /** A block of text, with the reader's sentence highlighted. */
 export function Paragraph(props: ParagraphProps) {
-  const { section, index, block, language, actions, from = 0, to = Infinity, kind, bold } = props;
+  const { section, index, block, language, actions = [], from = 0, to = Infinity, kind, bold } = props;
   const styles = useStyles();
   const { space, direction } = useLook();
-  const screenReader = useCondition("screenReader");
+  const { t } = useWords();
+  const copy = useCopy();
+  // TalkBack would stop on selectable text as well as on the paragraph that holds it, so it gets an action instead.
+  const talkBack = useCondition("screenReader") && Platform.OS === "android";
   const current = useCurrentSentence({ section, index });
   const isRead = current >= from && current < to;
 
@@ -50,8 +55,7 @@ export function Paragraph(props: ParagraphProps) {
     text !== "" && (
       <AppText
         reading
-        // TalkBack would stop on selectable text as well as on the paragraph that holds it.
-        selectable={!(screenReader && Platform.OS === "android")}
+        selectable={!talkBack}
         language={language}
         variant={block.type === "heading" && block.level <= 2 ? "subtitle" : "reading"}
         bold={bold || block.type === "heading"}
@@ -69,7 +73,7 @@ export function Paragraph(props: ParagraphProps) {
       level={block.type === "heading" ? 3 : undefined}
       label={kind ? `${kind} ${whole}` : whole}
       language={language}
-      actions={actions}
+      actions={talkBack ? [{ label: t("chat.copy.label"), run: () => copy(whole) }, ...actions] : actions}
       style={[
         styles.paragraph,
         directionOf(language) !== direction && styles.opposite,

@@ -1,6 +1,6 @@
 import type { MenuEntries } from "@/components/common/MoreMenu";
 import { useCondition, useServices } from "@/context/services";
-import { useStack } from "@/hooks/useStack";
+import { useNewChat, useStack } from "@/hooks/useStack";
 import { useWords } from "@/hooks/useWords";
 import { requestJob } from "@/services/jobs/request";
 import type { Item, ListedKind } from "@/utils/records/items";
@@ -10,6 +10,7 @@ export function useStudyMenu(item: Item<ListedKind>): MenuEntries {
   const services = useServices();
   const { words } = useWords();
   const stack = useStack();
+  const newChat = useNewChat();
   const online = useCondition("online");
   if (item.kind === "conversation") return [];
 
@@ -20,7 +21,7 @@ export function useStudyMenu(item: Item<ListedKind>): MenuEntries {
     hasText && {
       ...words("study.ask"),
       icon: "chatbubbles-outline",
-      onPress: () => stack.navigate("Conversation", { id: services.device.system.newId(), about: source }),
+      onPress: () => newChat(source),
     },
     (hasText || item.deck !== null) && {
       ...words("study.quiz"),

@@ -27,13 +27,12 @@ export function DoubleCheck({ capture, page }: { capture: Capture; page: Page })
   useAnnouncement(awaited ? verdict : undefined, { spoken: true });
   if (!view.job && !differences) return null;
 
-  const lines = (differences ?? []).map(({ first, second, sentence }) => ({
-    sentence,
+  const lines = (differences ?? []).map(({ first, second, sentence, language }) => ({
+    sentence: { text: sentence, language },
     summary:
       first && second ? t("check.both", { first, second }) : t("check.onlyOne", { text: first || second }),
   }));
-  const speak = () =>
-    recital.start(lines.flatMap(({ summary, sentence }) => [{ text: summary }, { text: sentence }]));
+  const speak = () => recital.start(lines.flatMap(({ summary, sentence }) => [{ text: summary }, sentence]));
   return (
     <Card>
       <Spread>
@@ -47,7 +46,9 @@ export function DoubleCheck({ capture, page }: { capture: Capture; page: Page })
           <AppText reading bold>
             {summary}
           </AppText>
-          <AppText reading>{sentence}</AppText>
+          <AppText reading language={sentence.language}>
+            {sentence.text}
+          </AppText>
         </View>
       ))}
     </Card>

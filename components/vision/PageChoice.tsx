@@ -14,7 +14,7 @@ import { typedPages } from "@/utils/typedPages";
 /** The pages of the imported file that have not been read. */
 export function pagesToRead({ body: { source, pages } }: Capture): number[] {
   const count = source?.pageCount ?? 0;
-  const known = new Set(pages.filter((page) => !isUnread(page)).map(({ number }) => number));
+  const known = new Set(pages.filter((page) => !isUnread(page) && !page.failure).map(({ number }) => number));
   return pagesIn(`1-${count}`, count).filter((number) => !known.has(number));
 }
 

@@ -9,8 +9,8 @@ import { Doubt } from "./Doubt";
 /** Capture and Gallery. */
 export function ShutterBar({ taking }: { taking: PhotoTaking }) {
   const styles = useStyles();
-  const { t, words } = useWords();
-  const { access, busy, capture, pick } = taking;
+  const { words } = useWords();
+  const { problem, busy, capture, pick } = taking;
   return (
     <View style={styles.ground}>
       <View style={styles.bar}>
@@ -21,9 +21,7 @@ export function ShutterBar({ taking }: { taking: PhotoTaking }) {
           icon="camera"
           maxScale={PINNED_SCALE}
           busy={busy}
-          unavailable={
-            access === "denied" ? t("vision.denied") : access === "failed" ? t("vision.noCamera") : undefined
-          }
+          unavailable={problem}
           onPress={capture}
           style={styles.capture}
         />

@@ -42,7 +42,7 @@ interface ViewfinderProps {
 }
 
 /** The clear space through which the backdrop shows, or the reason that there is nothing to see. */
-export function Viewfinder({ title, taking: { access }, back }: ViewfinderProps) {
+export function Viewfinder({ title, taking: { access, problem }, back }: ViewfinderProps) {
   const styles = useStyles();
   const { size, narrow, low } = useLook();
   const { t, words } = useWords();
@@ -50,8 +50,6 @@ export function Viewfinder({ title, taking: { access }, back }: ViewfinderProps)
   const insets = useSafeAreaInsets();
   const screen = useWindowDimensions();
   const previewHeight = usePreviewHeight();
-  const problem =
-    access === "denied" ? t("vision.denied") : access === "failed" ? t("vision.noCamera") : undefined;
   useAnnouncement(problem);
 
   if (problem) {

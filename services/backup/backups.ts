@@ -3,6 +3,7 @@ import type { Core } from "@/services/core";
 import { pickFile } from "@/services/library/pickFile";
 import type { NoticeTone } from "@/services/narration/notices";
 import { sizeText } from "@/utils/sizes";
+import { TimeSlices } from "@/utils/timeSlices";
 import { Refusal } from "./refusal";
 import { Transfer } from "./transfer";
 
@@ -77,9 +78,8 @@ export class Backups {
     const show = (percent?: number) => this.state.setState({ running: { task, percent } }, true);
     const letSleep = device.system.keepAwake();
     show();
-    const outcome = await work(new Transfer(signal, show)).catch((error: unknown) =>
-      this.failure(error, signal),
-    );
+    const transfer = new Transfer(signal, show, new TimeSlices(device.conditions));
+    const outcome = await work(transfer).catch((error: unknown) => this.failure(error, signal));
     letSleep();
     this.state.setState(outcome ? { outcome } : {}, true);
     if (outcome?.tone === "success") narrator.announce(outcome.text, "backup");

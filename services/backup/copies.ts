@@ -1,5 +1,5 @@
 import { itemSchema, settle, type Item } from "@/utils/records/items";
-import { addJob, dropJob, findJob } from "@/utils/records/jobs";
+import { dropJob } from "@/utils/records/jobs";
 import type { Recording } from "@/utils/records/recording";
 import type { Job } from "@/utils/records/shared";
 
@@ -7,8 +7,8 @@ const hasAudio = (item: Item | undefined): item is Recording & { body: { audioRe
   item?.kind === "recording" && !item.body.audioRemoved;
 
 /** Restored work waits for Retry, so that a restore sends nothing and costs no requests. */
-function stop(job: Job | undefined): void {
-  if (job) job.failure ??= { error: "stopped" };
+function stop(job: Job): void {
+  job.failure ??= { error: "stopped" };
 }
 
 function edited<Original extends Item>(item: Original, change: (copy: Original) => void): Original {
@@ -18,9 +18,9 @@ function edited<Original extends Item>(item: Original, change: (copy: Original) 
   return copy;
 }
 
-/** An item as a backup without audio holds it. */
+/** An item as a backup without audio holds it. A lecture with no transcript has nothing but its audio, so keeps it. */
 export function withoutAudio(item: Item): Item {
-  if (!hasAudio(item)) return item;
+  if (!hasAudio(item) || !item.transcript) return item;
   return edited<Recording>(item, (recording) => {
     recording.body.audioRemoved = true;
     dropJob(recording, "transcribe");
@@ -40,8 +40,5 @@ export function mergeCopies(backedUp: Item, own: Item | undefined): Item {
   return edited(newer, (recording) => {
     recording.audioPath = older.audioPath;
     recording.body.audioRemoved = false;
-    if (recording.transcript) return;
-    addJob(recording, "transcribe");
-    stop(findJob(recording, "transcribe"));
   });
 }

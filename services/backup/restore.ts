@@ -59,8 +59,8 @@ async function arrivalOf(
     const to = pathOf(item, name);
     const offered = archive.files.get(to);
     const size = await device.files.size(to);
-    // A file in use never changes under its name. Any other may be half written, as by a killed rewrap of audio.
-    const lacking = size === null || (!inUse.has(name) && size !== offered?.size);
+    // A file in use never changes under its name, unless it was cut short. Any other may be half written.
+    const lacking = size === null || (inUse.has(name) ? size < (offered?.size ?? 0) : size !== offered?.size);
     if (offered && lacking) moves.push({ from: `${BACKUP_FOLDER}/${item.id}-${name}`, to });
   }
   if (item === old && moves.length === 0) return null;

@@ -18,7 +18,6 @@ export interface Keeper {
 
 /** One backup or restore as the student follows it: how far it is, and whether they have cancelled. */
 export class Transfer {
-  private readonly slices = new TimeSlices();
   private done = 0;
   private total = Infinity;
   private percent = -1;
@@ -26,6 +25,7 @@ export class Transfer {
   constructor(
     private readonly signal?: AbortSignal,
     private readonly onProgress?: (percent: number) => void,
+    private readonly slices = new TimeSlices(),
   ) {}
 
   /** All the work that is left, in bytes. */

@@ -2,7 +2,7 @@ import { LIMITS } from "@/contract/limits";
 import { plainText } from "@/contract/plainText";
 import type { Core } from "@/services/core";
 import { defineJob } from "@/services/jobs/handler";
-import { improvesOn, savedTextOf } from "@/services/jobs/live";
+import { improvesOn, requireNoWorse, savedTextOf } from "@/services/jobs/live";
 import { ground } from "@/services/study/grounding";
 import type { Material } from "@/services/study/material";
 import { cutText } from "@/utils/cutText";
@@ -27,7 +27,10 @@ export const chatJob = ({ library, t }: Core, material: Material) =>
       const answer = savedTextOf(reading, language);
       const grounding = grounds?.check(reading.quotes);
       return (chat, folder) =>
-        changeAnswer(chat, folder, turn, () => ({ status: "done", text: reading.text, answer, grounding }));
+        changeAnswer(chat, folder, turn, (old) => {
+          requireNoWorse(answer, old.answer);
+          return { status: "done", text: reading.text, answer, grounding };
+        });
     },
     keep: (subject, partial) => (chat, folder) =>
       changeAnswer(chat, folder, Number(subject), ({ answer }) => ({

@@ -50,7 +50,11 @@ function absenceText(t: TFunction, { role, text }: Content): string {
 /** A text with all that the reader would say of it. */
 function textBlocks(wording: Wording, content: Content): HandoutBlock[] {
   const note = (text: string) => paragraph(text, wording.language);
-  const { warnings, notes } = sectionFor(wording.t, content.section, content.text);
+  const { warnings, notes } = sectionFor(
+    wording.t,
+    content.section,
+    content.damaged ? "damaged" : content.text,
+  );
   const blocks = [
     ...warnings.map(note),
     ...(content.text ? bodyOf(wording, content.text) : []),

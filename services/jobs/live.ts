@@ -1,6 +1,7 @@
 import type { StreamEvent } from "@/contract/events";
 import { plainText, withChunk } from "@/contract/plainText";
 import type { Reading } from "@/contract/results";
+import { AppError } from "@/utils/failure";
 import type { SavedText } from "@/utils/records/shared";
 import type { Live } from "./handler";
 
@@ -33,3 +34,9 @@ export const savedTextOf = (
 export const improvesOn = (partial: SavedText, stored: SavedText | null | undefined) =>
   !stored ||
   (stored.truncated === true && plainText(partial.blocks).length >= plainText(stored.blocks).length);
+
+/** Fails a job whose result was cut off or is empty, and would take the place of a fuller text. */
+export function requireNoWorse(result: SavedText, stored: SavedText | null | undefined): void {
+  const incomplete = result.truncated || result.blocks.length === 0;
+  if (incomplete && stored?.blocks.length && !improvesOn(result, stored)) throw new AppError("less_complete");
+}

@@ -1,12 +1,13 @@
 import { LIMITS } from "@/contract/limits";
-import { plainText } from "@/contract/plainText";
 import { summaryStyleSchema } from "@/contract/requests";
 import type { Core } from "@/services/core";
 import { defineJob } from "@/services/jobs/handler";
-import { improvesOn, savedTextOf } from "@/services/jobs/live";
+import { improvesOn, requireNoWorse, savedTextOf } from "@/services/jobs/live";
 import { pathOf, type Folder } from "@/services/library/folder";
 import type { Change, Library } from "@/services/library/library";
 import { AppError, failureOf } from "@/utils/failure";
+import { gapText } from "@/utils/gapText";
+import { fillGaps, textWithGaps } from "@/utils/lectures/gaps";
 import { timedText } from "@/utils/lectures/timedText";
 import type { ItemRef } from "@/utils/records/items";
 import { addJob } from "@/utils/records/jobs";
@@ -47,8 +48,15 @@ export const transcribeJob = ({ library }: Core) =>
           { file: pathOf(ref, audioPath) },
         );
         return async (recording, folder) => {
-          recording.transcript = await folder.write(timedText(heard, language));
-          recording.language = heard.language;
+          const old = await folder.text(recording.transcript);
+          const fresh = timedText(heard, language);
+          // An old transcript in the wrong language is worth less than a gap.
+          const misheard = body.namedLanguage && old?.language !== fresh.language;
+          const mend = old?.blocks.length && fresh.gaps && !misheard;
+          const transcript = mend ? fillGaps(old, heard) : fresh;
+          requireNoWorse(transcript, old);
+          recording.transcript = await folder.write(transcript);
+          if (!mend) recording.language = heard.language;
           recording.durationSec = heard.durationSec || recording.durationSec;
         };
       } catch (error) {
@@ -64,7 +72,7 @@ async function transcriptOf({ transcript }: Recording, folder: Folder): Promise<
   return folder.read(transcript, savedTextSchema);
 }
 
-export function summarizeJob({ library, device }: Core) {
+export function summarizeJob({ library, device, t }: Core) {
   /** A summary carries its transcript's gaps, so that it says what it cannot cover. */
   const store =
     (subject: string, summary: SavedText): Change<"recording"> =>
@@ -83,14 +91,17 @@ export function summarizeJob({ library, device }: Core) {
   return defineJob<"recording">({
     atOnce: 3,
     async run({ ref, subject, language, call }) {
-      const text = plainText((await library.view(ref, transcriptOf)).blocks);
+      const text = textWithGaps(await library.view(ref, transcriptOf), (gap) => gapText(t, gap));
       if (text.length > LIMITS.summaryChars) throw new AppError("too_large");
       const reading = await call("summarize", { text, style: summaryStyleSchema.parse(subject), language });
-      return store(subject, savedTextOf(reading, language));
+      const summary = savedTextOf(reading, language);
+      return async (recording, folder) => {
+        requireNoWorse(summary, await folder.text(summaryOf(recording, subject)?.text));
+        await store(subject, summary)(recording, folder);
+      };
     },
     keep: (subject, partial) => async (recording, folder) => {
-      const old = summaryOf(recording, subject);
-      const stored = old && (await folder.read(old.text, savedTextSchema).catch(() => null));
+      const stored = await folder.text(summaryOf(recording, subject)?.text);
       if (partial && improvesOn(partial, stored)) await store(subject, partial)(recording, folder);
     },
   });

@@ -2,6 +2,7 @@ import type { Core } from "@/services/core";
 import type { Take } from "@/services/device/audio";
 import { folderOf } from "@/services/library/folder";
 import type { ItemRef } from "@/utils/records/items";
+import { tidy } from "@/utils/tidy";
 import { gatherTakes } from "./finish";
 import { keepSpare, keepTake } from "./parts";
 
@@ -29,9 +30,9 @@ export class Takes {
     if (next) this.core.library.claim(this.ref, next.path);
     if (!last) return;
     // What a take wrote before it failed is still good.
-    await Promise.allSettled([last.stop()]);
+    await tidy(last.stop());
     this.stopped.push(last.path);
-    await Promise.allSettled([this.moveStopped()]);
+    await tidy(this.moveStopped());
   }
 
   /**
@@ -49,7 +50,7 @@ export class Takes {
 
   async release(): Promise<void> {
     await this.change();
-    await Promise.allSettled([this.core.device.audio.microphone.close()]);
+    await tidy(this.core.device.audio.microphone.close());
   }
 
   async gather(): Promise<void> {

@@ -3,6 +3,7 @@ import type { z } from "zod";
 import type { Device } from "@/services/device/device";
 import { failAs } from "@/utils/failure";
 import type { ItemRef } from "@/utils/records/items";
+import { savedTextSchema, type SavedText } from "@/utils/records/shared";
 
 export const LIBRARY_FOLDER = "library";
 
@@ -41,6 +42,11 @@ export class Folder {
         .catch(failAs("damaged")));
     this.recent.set(path, value);
     return value;
+  }
+
+  /** Null for none, and for one that is damaged, so that it can be asked for again. */
+  async text(name: string | null | undefined): Promise<SavedText | null> {
+    return name ? this.read(name, savedTextSchema).catch(() => null) : null;
   }
 
   write(value: object): Promise<string> {

@@ -85,9 +85,9 @@ export function createRelayClient(device: Device, settings: SettingsStore, usage
       const left = Number(headers[HEADERS.requestsLeft.toLowerCase()]);
       const count = usageSchema.safeParse({ left, resetsAt: headers[HEADERS.resetsAt.toLowerCase()] }).data;
       if (count) usage.mirror(count);
-      throw new AppError(
-        errorBodySchema.safeParse(parseJson(text)).data ?? PROXY_ERRORS[status] ?? "provider_failed",
-      );
+      const retryAfter = errorBodySchema.shape.retryAfter.safeParse(Number(headers["retry-after"])).data;
+      const fromProxy = { error: PROXY_ERRORS[status] ?? "provider_failed", retryAfter };
+      throw new AppError(errorBodySchema.safeParse(parseJson(text)).data ?? fromProxy);
     }
     throw new AppError(ending.failure ?? (ending.heard ? "dropped" : "unreachable"));
   };

@@ -41,10 +41,16 @@ export interface Findings {
 export class Search {
   private readonly folded = new WeakMap<Entry, string>();
   private readonly texts = new WeakMap<Entry, ItemText>();
+  private readonly damaged = new WeakSet<Entry>();
 
   constructor(private readonly core: Pick<Core, "library">) {}
 
-  /** Null if the item is damaged or gone. */
+  /** Whether an item that has been read had a text that could not be. */
+  isDamaged(entry: Entry): boolean {
+    return this.damaged.has(entry);
+  }
+
+  /** Null if the item cannot be opened, or is gone. */
   async textOf(entry: Entry): Promise<ItemText | null> {
     const text = this.texts.get(entry) ?? (await this.read(entry));
     if (text) this.texts.set(entry, text);
@@ -67,7 +73,7 @@ export class Search {
     let [total, unreadable, reported, nextReport] = [0, 0, 0, 0];
     for (const entry of [...capture, ...recording, ...conversation].sort((a, b) => b.order - a.order)) {
       const folded = this.folded.get(entry) ?? (await this.read(entry))?.folded;
-      if (!folded && catalog.get(entry.id)) unreadable += 1;
+      if (folded ? this.isDamaged(entry) : catalog.get(entry.id)) unreadable += 1;
       const count = folded && first ? countLines(folded, first, others) : 0;
       if (count > 0) matches.push(entry);
       total += count;
@@ -93,12 +99,11 @@ export class Search {
 
   private async read(entry: Entry): Promise<ItemText | null> {
     const text = await this.core.library
-      .view(entry, async (item, folder) =>
-        itemTextOf(item.title, [
-          ...(await contentsOf(item, folder)).flatMap(linesOf),
-          ...(await cardLines(item, folder)),
-        ]),
-      )
+      .view(entry, async (item, folder) => {
+        const contents = await contentsOf(item, folder);
+        if (contents.some(({ damaged }) => damaged)) this.damaged.add(entry);
+        return itemTextOf(item.title, [...contents.flatMap(linesOf), ...(await cardLines(item, folder))]);
+      })
       .catch(() => null);
     if (text) this.folded.set(entry, text.folded);
     return text;

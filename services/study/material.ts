@@ -5,6 +5,7 @@ import type { Search } from "@/services/search/search";
 import { AppError } from "@/utils/failure";
 import type { MaterialRef, SourceRef } from "@/utils/records/grounding";
 import { piecesOf, type Excerpt, type Sentence } from "@/utils/study/excerpts";
+import { tidy } from "@/utils/tidy";
 
 const EXCERPT_CHARS = 1000;
 
@@ -49,16 +50,18 @@ export class Material {
 
   /** Reads ahead, so that a question need not wait for it. If something is wrong, that question will say so. */
   prepare(about: MaterialRef): void {
-    void Promise.allSettled([this.read(about)]);
+    void tidy(this.read(about));
   }
 
-  /** `whole` is false if an item of a course is damaged, or has no text yet. Rejects if there is no text at all. */
+  /** `whole` is false if something is damaged, or an item of a course has no text yet. Rejects if there is no text at all. */
   async read(about: MaterialRef): Promise<{ excerpts: Excerpt[]; whole: boolean }> {
     const items: (Excerpt[] | null)[] = [];
-    for (const entry of this.entriesOf(about)) items.push(await this.readItem(entry));
+    const entries = this.entriesOf(about);
+    for (const entry of entries) items.push(await this.readItem(entry));
+    const damaged = items.includes(null) || entries.some((entry) => this.search.isDamaged(entry));
     const excerpts = items.flatMap((item) => item ?? []);
-    if (excerpts.length > 0) return { excerpts, whole: items.every((item) => item?.length) };
-    throw new AppError(items.includes(null) ? "damaged" : "no_text");
+    if (excerpts.length > 0) return { excerpts, whole: !damaged && items.every((item) => item?.length) };
+    throw new AppError(damaged ? "damaged" : "no_text");
   }
 
   private entriesOf({ kind, id }: MaterialRef): SourceEntry[] {

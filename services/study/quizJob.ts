@@ -32,7 +32,7 @@ export const quizJob = (core: Core, material: Material) =>
       const quiz = await call("quiz", { passages, language });
 
       const made: QuizCard[] = [];
-      const slices = new TimeSlices();
+      const slices = new TimeSlices(core.device.conditions);
       for (const [id, stretch] of plan.entries()) {
         const cite = quoteChecker();
         for (const { question, answer, quote } of quiz.cards) {
@@ -43,7 +43,7 @@ export const quizJob = (core: Core, material: Material) =>
         }
         if (slices.spent()) await slices.rest();
       }
-      if (made.length === 0 && quiz.cards.length > 0) {
+      if (2 * made.length < quiz.cards.length) {
         throw new AppError({ error: "provider_failed", reason: "malformed_reply" });
       }
       return changeCards((deck) => {

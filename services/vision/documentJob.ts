@@ -13,6 +13,9 @@ import { expectPages, isUnread, type Passwords } from "./documents";
 /** A file that would take more of the day's requests than this waits for the student to choose its pages. */
 const UNASKED_REQUESTS = 30;
 
+/** A save rewrites the whole item, so pages that arrive faster than they are saved share one. */
+const PAGES_A_SAVE = 100;
+
 /**
  * Reads an imported file: its unread pages, or the one page that the job's subject names. Each page is saved as it
  * arrives, so a failure costs none of those that came.
@@ -28,6 +31,10 @@ export const readDocumentJob = (core: Core, passwords: Passwords) =>
       if (opened && wanted.length === 0) return () => undefined;
 
       const saves: Promise<unknown>[] = [];
+      const waiting: Change<"capture">[] = [];
+      const takeWaiting: Change<"capture"> = async (capture, folder) => {
+        for (const change of waiting.splice(0, PAGES_A_SAVE)) await change(capture, folder);
+      };
       const range = opened
         ? { pages: rangesOf(wanted.flatMap((page) => page.number ?? [])) }
         : { maxRequests: UNASKED_REQUESTS };
@@ -35,8 +42,9 @@ export const readDocumentJob = (core: Core, passwords: Passwords) =>
       const { pageCount, requestsNeeded } = await new Promise<DocumentResult>((resolve, reject) => {
         const onEvent = (event: StreamEvent) => {
           const change = changeFor(core, event, language);
+          if (!change || waiting.push(change) % PAGES_A_SAVE !== 1) return;
           // The first save that fails ends the job, or the rest would be paid for with nowhere to go.
-          if (change) saves.push(core.library.update(ref, change).catch(reject));
+          saves.push(core.library.update(ref, takeWaiting).catch(reject));
         };
         call("readDocument", request, { file: pathOf(ref, source.file), onEvent })
           .finally(() => Promise.all(saves))

@@ -3,7 +3,7 @@ import { LIMITS } from "@/contract/limits";
 import type { Core } from "@/services/core";
 import { pickFile } from "@/services/library/pickFile";
 import { newPage, type Capture } from "@/utils/records/capture";
-import { addJob } from "@/utils/records/jobs";
+import { addJob, dropJob } from "@/utils/records/jobs";
 import { trimTitle } from "@/utils/titles";
 import { captureRef, emptyCapture } from "./captures";
 
@@ -44,6 +44,10 @@ export const readPages = (core: Core, id: string, numbers: readonly number[]) =>
     const wanted = new Set<number | null>([null, ...numbers]);
     // Pages that an earlier range never reached give way, or they would be read and paid for first.
     capture.body.pages = capture.body.pages.filter((page) => !isUnread(page) || wanted.has(page.number));
+    for (const page of capture.body.pages.filter(({ failure, number }) => failure && wanted.has(number))) {
+      page.failure = undefined;
+      dropJob(capture, "readDocument", page.id);
+    }
     expectPages(core, capture, numbers);
     addJob(capture, "readDocument");
   });

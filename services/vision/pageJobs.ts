@@ -3,8 +3,8 @@ import { LIMITS } from "@/contract/limits";
 import { plainText } from "@/contract/plainText";
 import type { Core } from "@/services/core";
 import { defineJob } from "@/services/jobs/handler";
-import { improvesOn, savedTextOf } from "@/services/jobs/live";
-import { pathOf, type Folder } from "@/services/library/folder";
+import { improvesOn, requireNoWorse, savedTextOf } from "@/services/jobs/live";
+import { pathOf } from "@/services/library/folder";
 import { cutText } from "@/utils/cutText";
 import { AppError } from "@/utils/failure";
 import { pageOf, type Capture } from "@/utils/records/capture";
@@ -17,10 +17,6 @@ function found<Value>(value: Value | null | undefined): Value {
 }
 
 const questionOf = ({ body }: Capture, id: string) => found(body.questions.find((qa) => qa.id === id));
-
-/** A damaged text counts as none, so that it can be asked for again. */
-const textIn = (folder: Folder, name: string | null) =>
-  name ? folder.read(name, savedTextSchema).catch(() => null) : null;
 
 const asContext = (text: SavedText | null) => cutText(plainText(text?.blocks ?? []), LIMITS.contextChars);
 
@@ -42,6 +38,9 @@ export const describeJob = ({ library }: Core) =>
       const text = savedTextOf(await call("describe", { language }, { file }), language);
       return async (capture, folder) => {
         const page = found(pageOf(capture, subject));
+        const old = await folder.text(page.description);
+        // Part of a new photo's text is worth more than all of a bad one's.
+        requireNoWorse({ ...text, truncated: text.truncated && !retake }, old);
         const description = await folder.write(text);
         Object.assign(page, {
           description,
@@ -50,12 +49,13 @@ export const describeJob = ({ library }: Core) =>
           check: null,
           failure: undefined,
         });
-        if (page === capture.body.pages[0]) capture.title ||= titleFrom(text);
+        const named = capture.title !== "" && capture.title !== (old && titleFrom(old));
+        if (page === capture.body.pages[0] && !named) capture.title = titleFrom(text);
       };
     },
     keep: (subject, partial) => async (capture, folder) => {
       const page = found(pageOf(capture, subject));
-      if (partial && !page.retake && improvesOn(partial, await textIn(folder, page.description))) {
+      if (partial && !page.retake && improvesOn(partial, await folder.text(page.description))) {
         page.description = await folder.write(partial);
       }
     },
@@ -75,20 +75,23 @@ export const askJob = ({ library }: Core) =>
         const history = await Promise.all(
           earlier.slice(-LIMITS.historyPairs).map(async ({ question, answer }) => ({
             question,
-            answer: asContext(await textIn(folder, answer)),
+            answer: asContext(await folder.text(answer)),
           })),
         );
-        const description = asContext(await textIn(folder, page.description));
+        const description = asContext(await folder.text(page.description));
         return { image: page.image, description, history, question: asked.question, language };
       });
       const reading = await call("ask", request, { file: image ? pathOf(ref, image) : undefined });
       return async (capture, folder) => {
-        questionOf(capture, subject).answer = await folder.write(savedTextOf(reading, language));
+        const asked = questionOf(capture, subject);
+        const answer = savedTextOf(reading, language);
+        requireNoWorse(answer, await folder.text(asked.answer));
+        asked.answer = await folder.write(answer);
       };
     },
     keep: (subject, partial) => async (capture, folder) => {
       const asked = questionOf(capture, subject);
-      if (partial && improvesOn(partial, await textIn(folder, asked.answer)))
+      if (partial && improvesOn(partial, await folder.text(asked.answer)))
         asked.answer = await folder.write(partial);
     },
   });
@@ -108,10 +111,11 @@ export const doubleCheckJob = ({ library }: Core) =>
       const second = await call("describe", { language: first.language }, { file: pathOf(ref, image) });
       if (second.truncated) throw new AppError("dropped");
       const { compareReadings } = await import("@/utils/compareReadings");
+      const differences = compareReadings(first.blocks, second.blocks).map(
+        ({ language = first.language, ...difference }) => ({ ...difference, language }),
+      );
       return async (capture, folder) => {
-        found(pageOf(capture, subject)).check = await folder.write(
-          compareReadings(first.blocks, second.blocks),
-        );
+        found(pageOf(capture, subject)).check = await folder.write(differences);
       };
     },
   });

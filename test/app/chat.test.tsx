@@ -1,4 +1,5 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
 import { paragraph } from "@/test/fakes/relay";
 import {
   chooseAction,
@@ -114,3 +115,35 @@ test("a long chat opens on its last turns, and shows earlier ones when asked", a
   await press("Earlier messages");
   expect(screen.getAllByText(/^Answer \d/)).toHaveLength(7);
 });
+
+test("a double tap on New Chat opens one chat, and what is typed straight after Send stays", async () => {
+  await renderApp();
+  await press("Chat", "tab");
+  const button = control("New Chat");
+  await step(() => [1, 2].forEach(() => fireEvent.press(button)));
+  await type("Ask a study question", "Why?");
+  await step(() => {
+    fireEvent.press(control("Send"));
+    fireEvent.changeText(screen.getByLabelText("Ask a study question"), "Why?And");
+  });
+  expect(screen.getByRole("heading", { name: "Why?" })).toBeTruthy();
+  expect(screen.getByDisplayValue("And")).toBeTruthy();
+});
+
+test("the list marks a chat whose last answer failed", async () => {
+  const { relay } = await newChat();
+  await send("Why?");
+  await press("Back");
+  await step(() => relay.last.close(502));
+  expect(control(/^Why\?,.*Failed/)).toBeTruthy();
+});
+
+if (Platform.OS === "android") {
+  test("TalkBack, which cannot select a paragraph, can copy it", async () => {
+    const { relay, device } = await newChat({ conditions: { screenReader: true } });
+    await send("Why?");
+    await step(() => relay.last.answer(ANSWER));
+    await chooseAction(screen.getByLabelText("Oxygen is left over."), "Copy");
+    expect(device.system.copy).toHaveBeenCalledWith("Oxygen is left over.");
+  });
+}

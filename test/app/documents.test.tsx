@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { fakeDevice } from "@/test/fakes/device";
 import { paragraph } from "@/test/fakes/relay";
 import { expectLabelledControls, press, renderApp, step, type } from "@/test/support/renderApp";
@@ -100,4 +100,45 @@ test("an oversize file is refused before anything is sent or kept", async () => 
   const { relay, speaker, device } = await imported(Buffer.alloc(50 * 1024 * 1024 + 1));
   expect(speaker.texts()).toEqual([expect.stringContaining("too large")]);
   expect([relay.calls.length, device.storage.files.size]).toEqual([0, 0]);
+});
+
+test("a question stays with the page on which it was begun", async () => {
+  const { relay, speaker, open, page, end } = await imported();
+  await open(2, [1, 2]);
+  for (const number of [1, 2]) await page(number);
+  await end(2);
+  await step(() => fireEvent(screen.getByLabelText("Question"), "focus"));
+  await step(() => speaker.finish());
+  await type("Question", "Why?");
+  await press("Send");
+  expect(relay.last.request.description).toBe("Words 1.");
+});
+
+test("a document with failed pages is not called ready, and they can be read again together", async () => {
+  const { relay, speaker, open, page, end } = await imported();
+  await open(3, [1, 2, 3]);
+  await press("Back");
+  await page(1);
+  for (const number of [2, 3]) await page(number, { blocks: [], error: { error: "timeout" } });
+  await end(3);
+  expect(speaker.texts()).toEqual(["Chapter 2: Waiting for you"]);
+  await press(/^Chapter 2,/);
+  await press("More");
+  await press("Read more pages");
+  await press("Read these pages");
+  expect(relay.last.request.pages).toBe("2-3");
+});
+
+test("the reader says that the next page waits for a connection, and ends", async () => {
+  const { device, relay, speaker } = await renderApp();
+  device.pictures.pick.mockResolvedValue(
+    ["picture 1", "picture 2"].map((photo) => device.storage.offer(photo)),
+  );
+  await press("Gallery");
+  await step(() => relay.calls[0].answer([paragraph("Words 1.")]));
+  await step(() => device.conditions.setState({ online: false }));
+  await step(() => relay.last.drop());
+  await step(() => speaker.finish());
+  expect(speaker.texts().slice(0, 3)).toEqual(["Words 1.", "Page 2", "No connection. Will read when online"]);
+  expect(screen.getByRole("button", { name: "Play" })).toBeTruthy();
 });

@@ -160,3 +160,15 @@ test("Delete All Data asks first, and then leaves nothing, even during an upload
   expect([...device.storage.files.keys(), ...device.storage.keys.keys()]).toEqual(["settings"]);
   expect(saved().installId).not.toBe(installId);
 });
+
+test("bold text and reduced motion follow the system", async () => {
+  const { device } = await openSettings();
+  await press("Delete All Data");
+  const warning = () => screen.getByText(/cannot be undone/);
+  const sheet = () => screen.UNSAFE_getByType("Modal");
+  expect(warning()).toHaveStyle({ fontFamily: "AtkinsonHyperlegible_400Regular" });
+  expect(sheet()).toHaveProp("animationType", "fade");
+  await step(() => device.conditions.setState({ boldText: true, reduceMotion: true }));
+  expect(warning()).toHaveStyle({ fontFamily: "AtkinsonHyperlegible_700Bold" });
+  expect(sheet()).toHaveProp("animationType", "none");
+});

@@ -101,7 +101,10 @@ test("due cards are reviewed offline by ear, and a missed one comes back", async
     ["Show answer", "Mitochondria."],
     ["Got it", "Review finished. You know 2 cards."],
   ]) {
+    await wait(500);
     await press(button);
+    // The second half of a double tap.
+    if (button === "Show answer") await press("Got it");
     expect(await heard()).toEqual([said]);
     expectLabelledControls();
   }

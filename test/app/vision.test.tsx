@@ -155,7 +155,10 @@ test("the photo is zoomed by buttons, and each level is announced", async () => 
 });
 
 test("a double-check lists where the readings differ, and never calls one correct", async () => {
-  const { relay, speaker } = await described([paragraph("A worksheet."), paragraph("Take 3 from 11.")]);
+  const { relay, speaker } = await described([
+    paragraph("A worksheet."),
+    { ...paragraph("Take 3 from 11."), language: "es" },
+  ]);
   const check = async (sentence) => {
     await press("More");
     await press("Double-check");
@@ -167,6 +170,9 @@ test("a double-check lists where the readings differ, and never calls one correc
   expect(screen.getByText("First reading: 3. Second reading: 8.")).toBeTruthy();
   expect(speaker.texts().at(-1)).toBe("The two readings differ in 1 place.");
   expectLabelledControls();
+  await step(() => fireEvent.press(screen.getAllByRole("button", { name: "Speak" })[0]));
+  expect(speaker.queue.at(-1)).toMatchObject({ text: "Take 3 from 11.", language: "es" });
+  await press("Stop");
   await check("Take 3 from 11.");
   expect(speaker.texts().at(-1)).toBe("The two readings agree. Both could still have the same mistake.");
 });

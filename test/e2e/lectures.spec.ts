@@ -49,6 +49,7 @@ test("acceptance check 5: an offline recording is transcribed when the connectio
   await recordUntil(page, 3);
   await student.press("Stop");
   await expect(student.sees("Will transcribe when online")).toBeVisible();
+  await expect(student.sees("Saved")).toBeVisible();
   await student.hears("Will transcribe when online", "voice");
   await student.setOffline(false);
   await expect(transcriptTimes(page).first()).toBeVisible();

@@ -7,7 +7,9 @@ import { addCard, deleteCard, editCard, gradeCard } from "@/services/study/cardE
 import { cardLines } from "@/services/study/cardLines";
 import { cardsOf } from "@/services/study/deck";
 import { dueCards } from "@/services/study/dueCards";
+import { readQuote } from "@/services/study/quotes";
 import { Sitting } from "@/services/study/sitting";
+import { paragraph } from "@/test/fakes/relay";
 import { launch, relaunch, settled } from "@/test/support/launch";
 import { madeCard, SENTENCE_SEC, storeLecture, talk } from "@/test/support/material";
 import { planQuiz, stretchText } from "@/utils/study/quizPlan";
@@ -167,4 +169,26 @@ test("a review that cannot be saved stays on its card", async () => {
   await expect(sitting.grade(true)).rejects.toThrow("save_failed");
   expect(sitting.state.getState()).toMatchObject({ side: "answer", known: 0 });
   expect((await cards())[0].memory).toBeNull();
+});
+
+test("a set that has lost most of its cards to the quote check is not kept", async () => {
+  const app = await launch();
+  const lecture = await storeLecture(app, FACTS);
+  expect(await quiz(app, lecture, [ATP, INVENTED, INVENTED])).toMatchObject({ reason: "malformed_reply" });
+  expect((await app.library.load(lecture)).deck).toBeNull();
+});
+
+test("a card's source follows its sentence when a gap before it is filled", async () => {
+  const app = await launch();
+  const lecture = await storeLecture(app, FACTS);
+  await quiz(app, lecture, [PROTEIN]);
+  await app.library.update(lecture, async (recording, folder) => {
+    const blocks = [paragraph("Good morning.", "Please sit down."), paragraph(...FACTS)];
+    recording.transcript = await folder.write({ blocks, language: "en" });
+  });
+  const [card] = await app.library.view(lecture, cardsOf);
+  expect(await readQuote(app.library, card.origin.citation)).toMatchObject({
+    text: FACTS[1],
+    place: { block: 1, sentence: 1 },
+  });
 });

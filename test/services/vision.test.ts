@@ -1,9 +1,11 @@
 import { requestJob } from "@/services/jobs/request";
 import { pathOf } from "@/services/library/folder";
 import { askQuestion, movePage, removePage, retakePage } from "@/services/vision/captures";
+import { importDocument } from "@/services/vision/documents";
 import { heading, paragraph } from "@/test/fakes/relay";
-import { answer, capture, photo, textsOf } from "@/test/support/actions";
+import { answer, capture, offerFile, photo, textsOf } from "@/test/support/actions";
 import { launch, settled } from "@/test/support/launch";
+import { rename } from "@/test/support/library";
 
 const MB = 1024 * 1024;
 
@@ -95,4 +97,38 @@ test("pages are read three at once, and can be moved and removed with their work
   expect(app.relay.calls[3].aborted).toBe(true);
   expect(await textsOf(app, item)).toEqual(["Page 1", "Page 3", "Page 2"]);
   expect(await app.library.load(item)).toMatchObject({ title: "Page 1", status: "described", pageCount: 3 });
+});
+
+async function retaken({ app, item, pageId }, blocks, more?) {
+  await retakePage(app, item.id, pageId, await photo(app)).then(settled);
+  await answer(app, blocks, more);
+  return app.library.load(item);
+}
+
+test("a blank retake leaves the old photo and its description", async () => {
+  const scene = await described();
+  expect((await retaken(scene, [], { warnings: ["blank"] })).imagePath).toBe(scene.item.imagePath);
+  expect(await textsOf(scene.app, scene.item)).toEqual(["Old words."]);
+});
+
+test("a retake brings its own title, unless the student has given one", async () => {
+  const scene = await described("A wooden desk.");
+  expect((await retaken(scene, [heading("Fractions")])).title).toBe("Fractions");
+  await rename(scene.app, scene.item, "Homework");
+  expect((await retaken(scene, [heading("Decimals")])).title).toBe("Homework");
+});
+
+test("a book whose 300 pages arrive at once is saved a few times, and not once a page", async () => {
+  const app = await launch();
+  offerFile(app, "Book.txt", "words");
+  const book = await importDocument(app);
+  await settled();
+  const pages = Array.from({ length: 300 }, (_, index) => index + 1);
+  app.relay.last.send("document", { pageCount: 300, pages });
+  for (const number of pages)
+    app.relay.last.send("page", { number, text: "", blocks: [paragraph(`${number}`)] });
+  app.relay.last.done({ text: "", pages: [], pageCount: 300 });
+  await settled();
+  expect(await textsOf(app, book)).toEqual(pages.map(String));
+  expect(await app.library.load(book)).toMatchObject({ status: "described", revision: 6 });
 });

@@ -2,11 +2,8 @@ import { splitGraphemes } from "unicode-segmenter/grapheme";
 
 const MAX_BYTES = 255;
 
-/**
- * What a phone or a laptop refuses in a name: reserved signs, control characters and halves of a character. Square
- * brackets go too, because expo-file-system leaves them bare in a file's address, which Android then rejects.
- */
-const REFUSED = /[/\\:*?"<>|[\]\p{Cc}\p{Cs}]/gu;
+/** What a phone or a laptop refuses in a name: reserved signs, control characters and halves of a character. */
+const REFUSED = /[/\\:*?"<>|\p{Cc}\p{Cs}]/gu;
 
 const bytesIn = (text: string) => new TextEncoder().encode(text).length;
 

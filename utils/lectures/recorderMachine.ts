@@ -83,6 +83,7 @@ function respond(state: Progress, event: RecorderEvent): Step {
       return state.phase === "interrupted" ? goOn(state, now) : listen(state, take);
     default:
       if (state.phase === "recording") return [{ ...state, phase: "interrupted" }, [{ type: "halted" }]];
+      if (foreground && every(60_000)) return [state, [{ type: "stillPaused" }]];
       return [state, foreground && every(REOPEN_EVERY_MS) ? [{ type: "reopen" }] : []];
   }
 }

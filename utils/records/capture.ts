@@ -32,7 +32,7 @@ const pageSchema = z.object({
 export type Page = z.infer<typeof pageSchema>;
 
 export const differencesSchema = z.array(
-  z.object({ first: z.string(), second: z.string(), sentence: z.string() }),
+  z.object({ first: z.string(), second: z.string(), sentence: z.string(), language: z.string().optional() }),
 );
 
 export const newPage = (id: string, page: Partial<Page>): Page => ({

@@ -1,4 +1,5 @@
 import { Transfer } from "@/services/backup/transfer";
+import { exportItem } from "@/services/export/exportItem";
 import { itemFileName, pathOf } from "@/services/library/folder";
 import { launch, relaunch, settled } from "@/test/support/launch";
 import {
@@ -99,18 +100,42 @@ describe("with work that was waiting for a connection", () => {
     expect((await phone.library.load(capture)).jobs).toMatchObject([STOPPED]);
     expect([phone.relay.last, (await relaunch(phone)).relay.last]).toEqual([undefined, undefined]);
   });
+});
 
-  test("audio that one backup left out comes back with another, and newer work stays", async () => {
-    const { old, lecture, phone } = await waiting();
-    const { zip } = await backupOf(old, { audio: false });
-    expect(Object.keys(unzipped(zip)).filter((path) => path.endsWith(".wav"))).toEqual([]);
-    await restoreInto(phone, zip);
-    expect(await phone.library.load(lecture)).toMatchObject({ jobs: [], body: { audioRemoved: true } });
+test("audio that one backup left out comes back with another, and newer work stays", async () => {
+  const [old, phone] = [await launchSample(), await launch()];
+  const [lecture] = shelf(old, "recording");
+  const { zip } = await backupOf(old, { audio: false });
+  expect(Object.keys(unzipped(zip)).filter((path) => path.endsWith(".wav"))).toEqual([]);
+  await restoreInto(phone, zip);
+  expect(await audioOf(phone, lecture)).toBeNull();
 
-    await rename(phone, lecture, "Renamed");
-    expect(await restoreInto(phone, (await backupOf(old)).zip)).toBe(2);
-    expect(await phone.library.load(lecture)).toMatchObject({ title: "Renamed", jobs: [STOPPED] });
-    expect(await audioOf(phone, lecture)).toEqual(await audioOf(old, lecture));
-    expect(await restoreInto(phone, zip)).toBe(0);
-  });
+  await rename(phone, lecture, "Renamed");
+  expect(await restoreInto(phone, (await backupOf(old)).zip)).toBe(2);
+  expect(await phone.library.load(lecture)).toMatchObject({ title: "Renamed" });
+  expect(await audioOf(phone, lecture)).toEqual(await audioOf(old, lecture));
+  expect(await restoreInto(phone, zip)).toBe(0);
+});
+
+test("a backup without audio keeps that of a lecture with no transcript", async () => {
+  const [old, phone] = [await launchSample(), await launch()];
+  const [bare, transcribed] = shelf(old, "recording");
+  await old.library.update(bare, (recording) => void (recording.transcript = null));
+  await restoreInto(phone, (await backupOf(old, { audio: false })).zip);
+  expect([await audioOf(phone, bare), await audioOf(phone, transcribed)]).toEqual([
+    await audioOf(old, bare),
+    null,
+  ]);
+});
+
+test("a damaged page hides no other, and a restore mends it", async () => {
+  const app = await launchSample();
+  const { zip } = await backupOf(app);
+  const item = await app.library.load(shelf(app, "capture")[0]);
+  const exported = async () =>
+    app.device.files.readText((await exportItem(app, item, { format: "text" })).path);
+  app.storage.files.set(pathOf(item, item.description), Buffer.from(""));
+  expect(await exported()).toMatch(/This is damaged.*Page 4 of 4/s);
+  expect(await restoreInto(app, zip)).toBe(1);
+  expect(await exported()).not.toContain("This is damaged");
 });

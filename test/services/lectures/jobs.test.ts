@@ -89,6 +89,35 @@ test("transcribing again names the language, and a failure keeps the old transcr
   expect((await texts())[0].blocks).toHaveLength(2);
 });
 
+test("a Retry fills what it can of the gaps, and never opens a new one", async () => {
+  const said = (start, text) => ({ start, end: start + 5, text });
+  const { app, recording, texts } = await withTranscript(
+    transcribed({ segments: [said(90, "Three.")], gaps: [{ start: 0, end: 80 }] }),
+  );
+  await requestJob(app, recording, "transcribe").then(settled);
+  app.relay.last.done(transcribed({ segments: [said(2, "One.")], gaps: [{ start: 40, end: 120 }] }));
+  await settled();
+  expect(await texts()).toEqual([
+    {
+      language: "en",
+      blocks: [paragraph("One."), paragraph("Three.")],
+      times: [[2], [90]],
+      gaps: [{ start: 40, end: 80 }],
+    },
+  ]);
+  await requestJob(app, recording, "summarize", "short").then(settled);
+  expect(app.relay.last.request.text).toBe("One.\n\n[0:40 to 1:20 not transcribed]\n\nThree.");
+});
+
+test("a transcript in the wrong language gives way even to one with a gap", async () => {
+  const { app, recording, texts } = await withTranscript();
+  await transcribeAgain(app, recording, "es").then(settled);
+  const segments = [{ start: 1, end: 2, text: "Hola." }];
+  app.relay.last.done(transcribed({ language: "es", segments, gaps: [{ start: 40, end: 120 }] }));
+  await settled();
+  expect(await texts()).toMatchObject([{ language: "es", blocks: [paragraph("Hola.")] }]);
+});
+
 test("a style keeps one summary, with the transcript's gaps, and a failed one does not replace it", async () => {
   const gaps = [{ start: 10, end: 70 }];
   const { app, recording, texts } = await withTranscript(transcribed({ gaps, truncated: true }));
@@ -102,6 +131,10 @@ test("a style keeps one summary, with the transcript's gaps, and a failed one do
   app.relay.last.stream([paragraph("Third")]);
   app.relay.last.drop();
   await settled();
+  await summarize();
+  app.relay.last.answer([paragraph("Fourth, and cut off")], { truncated: true });
+  await settled();
+  expect(app.failures.at(-1)).toContain("the earlier one has been kept");
   expect((await texts()).slice(0, -1)).toEqual([{ blocks: [paragraph("Second.")], language: "en", gaps }]);
 });
 

@@ -58,7 +58,7 @@ test.each([
 test.each([
   ["Biology 101", "Biology 101-transcript.pdf"],
   ["<b>Lab 1/2</b>", "_b_Lab 1_2__b_-transcript.pdf"],
-  ["May 3, 9:12\n[2]", "May 3, 9_12__2_-transcript.pdf"],
+  ["May 3, 9:12\n[2]", "May 3, 9_12_[2]-transcript.pdf"],
   ["光合 & الضوء 100% #1 👩‍🔬", "光合 & الضوء 100% #1 👩‍🔬-transcript.pdf"],
   ["../..\ud83d", ".._.._-transcript.pdf"],
   ["👩‍🔬".repeat(80), `${"👩‍🔬".repeat(21)}-transcript.pdf`],
