@@ -62,6 +62,11 @@ module.exports = defineConfig([
   ),
   forbid(["index.ts"], folders(NOT_SHIPPED)),
   forbid(["server/**/*.ts"], folders([...LAYERS.slice(1), "dev", "test", "scripts"])),
+  // The relay is installed without the app's packages.
+  {
+    files: ["{server,contract}/**/*.ts"],
+    rules: { "import/no-extraneous-dependencies": ["error", { packageDir: `${__dirname}/server` }] },
+  },
   {
     files: ["{app,components}/**/*.tsx"],
     rules: {
