@@ -39,6 +39,8 @@ const screens = (platform) => ({
 
 module.exports = {
   testTimeout: 60_000,
+  // The default spares a core, which on two is half of them.
+  maxWorkers: "100%",
   projects: [
     {
       ...shared("ios"),

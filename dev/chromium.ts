@@ -1,5 +1,12 @@
 import which from "which";
 
+/** This replaces Playwright's own list, so the first line repeats what matters of that. */
+const DISABLED_FEATURES = [
+  "DestroyProfileOnBrowserClose,PaintHolding,Translate,MediaRouter,OptimizationHints,NetworkTimeServiceQuerying,AimEnabled",
+  // Each window would load its address bar's pop-ups, which takes as long as loading the app.
+  "WebUIOmniboxPopup,WebUIOmniboxAimPopup",
+];
+
 /** How the browser tests and the bench start the installed Chromium, with a camera and microphone that play files. */
 export function chromiumOptions({ video, audio }: { video?: string; audio?: string } = {}) {
   const executablePath =
@@ -13,6 +20,7 @@ export function chromiumOptions({ video, audio }: { video?: string; audio?: stri
     args: [
       "--disable-gpu",
       "--disable-quic",
+      `--disable-features=${DISABLED_FEATURES.join()}`,
       "--use-fake-device-for-media-stream",
       ...(video ? [`--use-file-for-fake-video-capture=${video}`] : []),
       ...(audio ? [`--use-file-for-fake-audio-capture=${audio}`] : []),

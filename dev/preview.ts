@@ -8,7 +8,7 @@ import { startFakeRelay } from "./fakeRelay";
 async function main() {
   loadEnvFile();
   const { PORT } = readSettings(relaySchema, process.env);
-  if (!process.env.REUSE_BUILD) await exportSite();
+  if (!process.env.REUSE_BUILD) await exportSite("--no-minify");
   const { url } = await startFakeRelay({ port: PORT, site: SITE_FOLDER, env: process.env });
   console.log(`Desk Robin is at ${url}`);
 }

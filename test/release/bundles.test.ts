@@ -1,5 +1,7 @@
+import { transformSync } from "esbuild";
 import assert from "node:assert/strict";
 import { readFileSync } from "node:fs";
+import { availableParallelism } from "node:os";
 import path from "node:path";
 import { before, describe, test } from "node:test";
 import { ADDRESSES, expo, WORK_FOLDER } from "./expo";
@@ -33,22 +35,11 @@ const ONLY_NAMED = [
   "clients3.google.com",
 ];
 
+// Minifying would take Metro as long again, and on two cores it would use one.
+const FLAGS = `--no-bytecode --no-minify --max-workers ${availableParallelism()} --source-maps --dump-assetmap`;
+
 before(() =>
-  expo(
-    [
-      "export",
-      "-p",
-      "ios",
-      "-p",
-      "android",
-      "--no-bytecode",
-      "--source-maps",
-      "--dump-assetmap",
-      "--output-dir",
-      OUTPUT,
-    ],
-    ADDRESSES,
-  ),
+  expo(["export", "-p", "ios", "-p", "android", ...FLAGS.split(" "), "--output-dir", OUTPUT], ADDRESSES),
 );
 
 test("the only fonts are the two weights of the typeface and one icon font", () => {
@@ -74,7 +65,8 @@ for (const platform of ["ios", "android"]) {
     });
 
     test("has the relay's address, and no other to call", () => {
-      const hosts = [...read(bundle()).matchAll(/\b(?:https?|wss?):\/\/([\w-]+(?:\.[\w-]+)*)/g)].map(
+      const { code } = transformSync(read(bundle()), { minify: true, legalComments: "none" });
+      const hosts = [...code.matchAll(/\b(?:https?|wss?):\/\/([\w-]+(?:\.[\w-]+)*)/g)].map(
         ([, host]) => host,
       );
       assert.deepEqual(
