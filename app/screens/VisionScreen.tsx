@@ -18,6 +18,7 @@ import { createCapture } from "@/services/vision/captures";
 import { importDocument } from "@/services/vision/documents";
 import type { ItemRecord } from "@/utils/records/items";
 import { isPending } from "@/utils/records/jobs";
+import { TimeSlices } from "@/utils/timeSlices";
 import { dateText, titleOf } from "@/utils/wording";
 
 export function VisionScreen() {
@@ -29,7 +30,12 @@ export function VisionScreen() {
   const importing = useAction();
   const taking = usePhotoTaking({
     multiple: true,
-    keep: (photos) => createCapture(services, photos).then(open),
+    async keep(photos) {
+      const capture = await createCapture(services, photos);
+      // Drawing the next screen would hold up the upload, so that sets off first.
+      await new TimeSlices(services.device.conditions).rest();
+      open(capture);
+    },
   });
 
   const statuses: Record<ItemRecord<"capture">["status"], Status> = {

@@ -13,6 +13,8 @@ export function createBrowserFiles(): FileStore {
     return content;
   };
   const blobAt = async (path: string, type?: string) => new Blob([await stored(path)], { type });
+  /** A phone starts an upload without reading the file, so the one that has just moved in is kept at hand. */
+  let moved: { path: string; content: Blob } | undefined;
 
   return {
     readText: (path) =>
@@ -46,6 +48,7 @@ export function createBrowserFiles(): FileStore {
       }),
     async move(from, to) {
       const content = await stored(from);
+      if (content instanceof Blob) moved = { path: to, content };
       await database("readwrite", (store) => {
         store.delete(from);
         store.put(content, to);
@@ -59,6 +62,7 @@ export function createBrowserFiles(): FileStore {
       return quota - usage;
     },
     uri: async (path) => URL.createObjectURL(await blobAt(path)),
-    formFile: blobAt,
+    formFile: async (path, type) =>
+      moved?.path === path ? new Blob([moved.content], { type }) : blobAt(path, type),
   };
 }
