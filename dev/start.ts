@@ -3,7 +3,7 @@ import { exitAtStart } from "@/server/config/fatal";
 import { runExpo } from "./expo";
 import { startFakeRelay } from "./fakeRelay";
 
-/** With `--lan`, a phone on the same network can reach both. Otherwise only this computer can. */
+/** With `--lan`, a phone on the same network can reach the relay. Otherwise only this computer can. */
 async function main() {
   loadEnvFile();
   const lan = process.argv.includes("--lan");

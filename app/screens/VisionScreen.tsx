@@ -77,7 +77,9 @@ export function VisionScreen() {
             capture.pageCount > 1 && t("vision.pageCount", { count: capture.pageCount }),
             capture.questionCount > 0 && t("vision.questionCount", { count: capture.questionCount }),
           ],
-          status: jobStatus(capture.jobs.find(isPending)) ?? statuses[capture.status],
+          status:
+            jobStatus(capture.jobs.find(isPending)) ??
+            statuses[capture.errorCode === "password_required" ? "pending" : capture.status],
         })}
       />
     </Frame>

@@ -31,6 +31,9 @@ export async function openBrowser(addresses: Addresses): Promise<Device> {
     match.addEventListener("change", () => conditions.setState({ [name]: match.matches }));
   }
 
+  // expo-camera mirrors a webcam's preview, which would show a page backwards.
+  document.head.insertAdjacentHTML("beforeend", "<style>video { transform: none !important }</style>");
+
   const speechMs = Number(query.get("speechMs") ?? 55);
   const real = realAdapters({ ...addresses, conditions, files: createBrowserFiles() });
   const device: Device = {
