@@ -65,6 +65,7 @@ module.exports = defineConfig([
   // The relay is installed without the app's packages.
   {
     files: ["{server,contract}/**/*.ts"],
+    settings: { "import/internal-regex": "^@/" },
     rules: { "import/no-extraneous-dependencies": ["error", { packageDir: `${__dirname}/server` }] },
   },
   {

@@ -60,12 +60,12 @@ export function useCapturePages(capture: Capture) {
     const hidden = page !== openPage;
     const missing = hidden && !page.description && !pending;
     const absence = view.pending ? "jobs.readDocument.waiting" : "capture.notRead";
-    const leadIn = index > 0 ? t("capture.page", { number }) : undefined;
+    const laterPage = index > 0 ? number : undefined;
     return {
       page,
       number,
       view,
-      section: { ...text, leadIn, hidden, ...(missing && { notes: [t(absence)] }) },
+      section: { ...text, laterPage, hidden, ...(missing && { notes: [t(absence)] }) },
     };
   });
   const thread = asked.map((qa) => {

@@ -12,7 +12,7 @@ export interface Section {
   warnings: readonly string[];
   notes: readonly string[];
   /** Makes reading run on from the section before, and is said as it does: "Page 2". */
-  leadIn?: string;
+  laterPage?: number;
   /** It is not on the screen, so its arrival starts no reading. */
   hidden?: boolean;
 }
@@ -47,7 +47,7 @@ export function readableFrom(sections: readonly Section[], from: Place): Place |
   const atNotes = from.block === section.blocks.length && from.sentence === 0;
   if (atNotes && (section.notes.length > 0 || (from.block === 0 && section.warnings.length > 0))) return from;
   const next = sections[index + 1];
-  return next?.leadIn ? readableFrom(sections, startOf(next.id)) : null;
+  return next?.laterPage ? readableFrom(sections, startOf(next.id)) : null;
 }
 
 function* stops(sections: readonly Section[], unit: StepUnit): Generator<[number, Place]> {

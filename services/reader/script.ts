@@ -17,6 +17,9 @@ export const tableFacts = (t: TFunction, table: Table): string[] => [
   ...(table.estimated ? [t("explore.table.estimated")] : []),
 ];
 
+const pageTurn = (t: TFunction, { laterPage: number }: Section) =>
+  number ? [t("capture.page", { number })] : [];
+
 function opening(t: TFunction, block: Block): string[] {
   if (block.type === "table" && block.table) return tableFacts(t, block.table);
   return block.type === "figure" ? [t("reader.figure")] : [];
@@ -44,7 +47,7 @@ export function scriptAt(t: TFunction, section: Section, place: Place): Speech[]
   const block = section.blocks[place.block];
   const phrase = phraseAt(section, place);
   const before = [
-    ...(place.block === 0 && place.sentence === 0 ? [section.leadIn ?? [], section.warnings].flat() : []),
+    ...(place.block === 0 && place.sentence === 0 ? [...pageTurn(t, section), ...section.warnings] : []),
     ...(block && place.sentence === 0 ? opening(t, block) : []),
     ...(block ? [] : section.notes),
   ];

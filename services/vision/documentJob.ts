@@ -40,11 +40,14 @@ export const readDocumentJob = (core: Core, passwords: Passwords) =>
         : { maxRequests: UNASKED_REQUESTS };
       const request = { language, password: passwords.get(ref.id), ...range };
       const { pageCount, requestsNeeded } = await new Promise<DocumentResult>((resolve, reject) => {
+        // The first save that fails ends the job, or the rest would be paid for with nowhere to go.
+        const save = (change: Change<"capture">) =>
+          saves.push(core.library.update(ref, change).catch(reject));
         const onEvent = (event: StreamEvent) => {
           const change = changeFor(core, event, language);
-          if (!change || waiting.push(change) % PAGES_A_SAVE !== 1) return;
-          // The first save that fails ends the job, or the rest would be paid for with nowhere to go.
-          saves.push(core.library.update(ref, takeWaiting).catch(reject));
+          // The first page cannot be read out until the list of pages is saved, so that waits for nothing.
+          if (change && event.event === "document") save(change);
+          else if (change && waiting.push(change) % PAGES_A_SAVE === 1) save(takeWaiting);
         };
         call("readDocument", request, { file: pathOf(ref, source.file), onEvent })
           .finally(() => Promise.all(saves))

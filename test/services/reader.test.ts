@@ -140,8 +140,8 @@ test("spelling names capitals and spaces, and keeps the place", async () => {
 test("reading runs across pages, waits for one that is coming, and names one that is missing", async () => {
   const pages = (second) => [
     section({ blocks: [paragraph("First.")] }),
-    section({ id: "b", leadIn: "Page 2", hidden: true, ...second }),
-    section({ id: "c", leadIn: "Page 3", hidden: true, blocks: [], notes: ["Not read."] }),
+    section({ id: "b", laterPage: 2, hidden: true, ...second }),
+    section({ id: "c", laterPage: 3, hidden: true, blocks: [], notes: ["Not read."] }),
     section({ id: "answer", blocks: [paragraph("An answer.")] }),
   ];
   const { reader, speaker } = await reading(pages({ blocks: [], phase: "awaited" }));
