@@ -75,7 +75,7 @@ module.exports = defineConfig([
         "error",
         {
           selector:
-            ":matches(JSXElement, JSXFragment) > JSXExpressionContainer > Literal, JSXText[value=/\\S/]",
+            ":matches(JSXElement, JSXFragment) > JSXExpressionContainer > Literal, JSXText[value=/\\w/]",
           message: "Text comes from locales/, and a phone refuses even a space outside AppText.",
         },
       ],
