@@ -20,6 +20,8 @@ export const createTransport = (files: FileStore): Transport => ({
       responseType: "text",
       transformResponse: (text: string) => text,
       validateStatus: null,
+      // The relay has no cookies, and looking for one would hold the request up.
+      withXSRFToken: false,
       onUploadProgress: ({ progress }) => onUpload(progress ?? 0),
       onDownloadProgress({ event }) {
         if (listening) return;

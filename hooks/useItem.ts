@@ -1,10 +1,10 @@
 import { useCallback } from "react";
-import { useStore } from "zustand";
 import { useServices } from "@/context/services";
 import type { Entry } from "@/services/library/entries";
 import { pathOf } from "@/services/library/folder";
 import type { Item, ItemRef, Kind } from "@/utils/records/items";
 import { useAwaited } from "./useAwaited";
+import { useCatalog } from "./useCatalog";
 
 interface Opened<K extends Kind> {
   item?: Item<K>;
@@ -14,7 +14,7 @@ interface Opened<K extends Kind> {
 /** An item, kept current. With neither field set, it is loading. */
 export function useItem<K extends Kind>(kind: K, id: string): Opened<K> {
   const { library } = useServices();
-  const found = useStore(library.catalog.shelves, () => library.catalog.get(id));
+  const found = useCatalog((catalog) => catalog.get(id));
   const entry = found?.kind === kind ? (found as Entry<K>) : undefined;
   const { value, error } = useAwaited(
     useCallback(async () => entry && library.load<K>(entry), [library, entry]),

@@ -1,9 +1,9 @@
 import { useCallback, useMemo, useState } from "react";
-import { useStore } from "zustand";
 import { useServices, useSetting } from "@/context/services";
 import type { Entry } from "@/services/library/entries";
 import type { ItemRecord, Kind } from "@/utils/records/items";
 import { useAwaited } from "./useAwaited";
+import { useCatalog } from "./useCatalog";
 
 const PAGE = 10;
 
@@ -14,7 +14,7 @@ interface Listed<K extends Kind> {
 }
 
 export function useShelf<K extends Kind>(kind: K): readonly Entry<K>[] {
-  return useStore(useServices().library.catalog.shelves, (shelves) => shelves[kind]);
+  return useCatalog(({ shelves }) => shelves[kind]);
 }
 
 /** The records of these entries. Undefined until they first load. */

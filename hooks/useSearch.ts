@@ -1,9 +1,9 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useMemo, useState } from "react";
-import { useStore } from "zustand";
 import { useServices } from "@/context/services";
 import type { Findings } from "@/services/search/search";
 import { termsOf } from "@/utils/searchTerms";
+import { useCatalog } from "./useCatalog";
 
 /** A search waits for a pause in the typing. */
 const PAUSE_MS = 250;
@@ -18,8 +18,8 @@ export interface Results extends Findings {
 
 /** What has been found for the query so far, kept current. Undefined while there is nothing to look for. */
 export function useSearch(query: string): Results | undefined {
-  const { search, library } = useServices();
-  const shelves = useStore(library.catalog.shelves);
+  const { search } = useServices();
+  const shelves = useCatalog((catalog) => catalog.shelves);
   const focused = useIsFocused();
   const terms = useMemo(() => termsOf(query), [query]);
   const [results, setResults] = useState<Results>({

@@ -29,7 +29,7 @@ export function Composer({ field, memoId, maxLength, unavailable, send }: Compos
   const { notices } = useServices();
   const reader = useReader();
   const { draft, change, takeOut } = useDraft(memoId);
-  const { busy, run } = useAction();
+  const { run } = useAction();
   const offline = useOfflineReason();
   // A screen reader would say the label twice if it were also the placeholder.
   const screenReader = useCondition("screenReader");
@@ -68,7 +68,6 @@ export function Composer({ field, memoId, maxLength, unavailable, send }: Compos
           {...words("chat.send")}
           variant="filled"
           icon="send"
-          busy={busy}
           unavailable={offline ?? unavailable}
           onPress={submit}
         />

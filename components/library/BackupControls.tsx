@@ -6,6 +6,7 @@ import { RowGroup } from "@/components/common/Layout";
 import { SwitchRow } from "@/components/common/Row";
 import { Banner, ProgressBar, Waiting } from "@/components/common/States";
 import { useServices } from "@/context/services";
+import { useCatalog } from "@/hooks/useCatalog";
 import { useWords } from "@/hooks/useWords";
 import type { Backups, BackupState } from "@/services/backup/backups";
 
@@ -15,12 +16,9 @@ const NEWS_MS = 15_000;
 
 /** Back Up and Restore. The one that runs turns into Cancel, so focus stays where it is. */
 export function BackupControls({ backups }: { backups: Backups }) {
-  const { library } = useServices();
   const { t, words } = useWords();
   const { running, outcome } = useStore(backups.state);
-  const empty = useStore(library.catalog.shelves, (shelves) =>
-    Object.values(shelves).every(({ length }) => !length),
-  );
+  const empty = useCatalog(({ shelves }) => Object.values(shelves).every(({ length }) => !length));
   const [audio, setAudio] = useState(true);
   const busy = running && t("backup.busy");
   const cancel = { ...words("common.cancel"), icon: "close", onPress: () => backups.cancel() } as const;

@@ -1,10 +1,10 @@
-import { useStore } from "zustand";
 import { Confirm } from "@/components/common/Confirm";
 import { RowGroup } from "@/components/common/Layout";
 import { MenuSheet } from "@/components/common/MoreMenu";
 import { Row } from "@/components/common/Row";
 import type { ViewRef } from "@/context/focus";
 import { useServices } from "@/context/services";
+import { useCatalog } from "@/hooks/useCatalog";
 import type { Course } from "@/hooks/useCourses";
 import { useSelectedCourse } from "@/hooks/useRecords";
 import { useSheet } from "@/hooks/useSheet";
@@ -21,9 +21,8 @@ export function CourseRow({ course, ref }: { course: Course; ref: ViewRef }) {
   const menu = useSheet();
   const rename = useSheet();
   const confirm = useSheet();
-  const count = useStore(
-    library.catalog.shelves,
-    () => library.catalog.all().filter(({ courseId }) => courseId === course.id).length,
+  const count = useCatalog(
+    (catalog) => catalog.all().filter(({ courseId }) => courseId === course.id).length,
   );
   const remove = async () => {
     await library.remove(course);

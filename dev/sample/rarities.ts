@@ -34,7 +34,7 @@ const EVERY_BLOCK: Block[] = [
 
 /** Gives a sample library, with one capture, two lectures and a chat, one of each rarer thing that can be stored. */
 export async function addRarities({ device, library }: Keeper): Promise<void> {
-  const shelves = library.catalog.shelves.getState();
+  const shelves = library.catalog.shelves;
   const [[capture], [lecture, textOnly], [chat]] = [shelves.capture, shelves.recording, shelves.conversation];
   if (!capture || !lecture || !textOnly || !chat) throw new RangeError("The sample library is too small");
   const sampler = new Sampler(0);

@@ -42,7 +42,7 @@ export async function finishRecording(
 /** Finishes every recording that was never stopped or could not be saved, and says so. */
 export async function recoverRecordings(core: Core, underWay?: ItemRef): Promise<void> {
   const { library, device, notices, t } = core;
-  const entries = library.catalog.shelves.getState().recording;
+  const entries = library.catalog.shelves.recording;
   const records = await library.records(
     entries.filter(({ id, unfinished }) => unfinished && id !== underWay?.id),
   );

@@ -28,7 +28,7 @@ const mark = (library: Library, ref: ItemRef<"recording">, status: Recording["st
 
 /** No upload outlives the app. Call it before the jobs start, since they may have to wait for a connection. */
 export async function forgetUploads({ library }: Core): Promise<void> {
-  const entries = library.catalog.shelves.getState().recording.filter(({ unfinished }) => unfinished);
+  const entries = library.catalog.shelves.recording.filter(({ unfinished }) => unfinished);
   for (const record of await library.records(entries)) {
     if (record?.status === "transcribing") await mark(library, record, "saved");
   }

@@ -1,4 +1,4 @@
-import { createStore } from "zustand/vanilla";
+import { createNanoEvents } from "nanoevents";
 import { KINDS, type Kind } from "@/utils/records/items";
 import { parseKey, type Entry } from "./entries";
 
@@ -9,12 +9,11 @@ const newestFirst = (a: Entry, b: Entry) => b.order - a.order || (a.id < b.id ? 
 /** Every item's entry, in memory, by id and in list order. */
 export class Catalog {
   private readonly byId = new Map<string, Entry>();
-  readonly shelves = createStore<Shelves>(() => ({
-    course: [],
-    capture: [],
-    recording: [],
-    conversation: [],
-  }));
+  shelves: Shelves = { course: [], capture: [], recording: [], conversation: [] };
+  private readonly screens = createNanoEvents<{ changed(): void }>();
+
+  readonly watch = (onChange: () => void) => this.screens.on("changed", onChange);
+  readonly tellScreens = () => this.screens.emit("changed");
 
   /** Starts again from these keys, and returns those that a later revision has replaced. */
   fill(keys: readonly string[]): string[] {
@@ -40,12 +39,13 @@ export class Catalog {
     return [...this.byId.values()];
   }
 
+  /** Unlike the other changes, this leaves it to the caller to tell the screens. */
   put(entry: Entry): void {
     const shelf = this.shelfWithout(entry);
     const at = shelf.findIndex((other) => newestFirst(entry, other) < 0);
     shelf.splice(at < 0 ? shelf.length : at, 0, entry);
     this.byId.set(entry.id, entry);
-    this.shelves.setState({ [entry.kind]: shelf });
+    this.shelves = { ...this.shelves, [entry.kind]: shelf };
   }
 
   putAll(entries: readonly Entry[]): void {
@@ -56,18 +56,19 @@ export class Catalog {
   drop(entry: Entry): void {
     const shelf = this.shelfWithout(entry);
     this.byId.delete(entry.id);
-    this.shelves.setState({ [entry.kind]: shelf });
+    this.shelves = { ...this.shelves, [entry.kind]: shelf };
+    this.tellScreens();
   }
 
   private shelve(): void {
     const all = [...this.byId.values()].sort(newestFirst);
-    this.shelves.setState(
-      Object.fromEntries(KINDS.map((kind) => [kind, all.filter((entry) => entry.kind === kind)])),
-    );
+    const shelves = KINDS.map((kind) => [kind, all.filter((entry) => entry.kind === kind)] as const);
+    this.shelves = { ...this.shelves, ...Object.fromEntries(shelves) };
+    this.tellScreens();
   }
 
   private shelfWithout({ kind, id }: Entry): Entry[] {
-    const shelf: Entry[] = [...this.shelves.getState()[kind]];
+    const shelf: Entry[] = [...this.shelves[kind]];
     const old = this.byId.get(id);
     if (old) shelf.splice(shelf.indexOf(old), 1);
     return shelf;

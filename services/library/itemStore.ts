@@ -88,10 +88,13 @@ export class ItemStore {
       await tidy(this.sweep(draft, tag));
       throw error;
     }
-    this.list(item);
+    // Drawing a new question or photo would hold up its request, so the screens are told once that has set off.
+    const asks = item.jobs.some((job) => job.since === item.revision);
+    this.list(item, { tell: !asks });
     const earlier = [...(replaced ? namesIn(from) : []), ...folder.added];
     await tidy(removeUnnamed(files, item, item, earlier).then(() => files.remove(tag)));
     if (replaced) await tidy(keyValue.multiRemove([replaced.key]));
+    if (asks) setTimeout(this.catalog.tellScreens);
     return item as Item<K>;
   }
 
@@ -107,6 +110,7 @@ export class ItemStore {
     } else {
       const damaged = { ...ref, revision, order: Date.now(), courseId: null, unfinished: false, due: null };
       this.catalog.put({ ...damaged, key: keyOf(damaged) });
+      this.catalog.tellScreens();
     }
     return true;
   }
@@ -136,12 +140,13 @@ export class ItemStore {
     return this.device.keyValue.setItem(entryOf(record).key, serialize(record));
   }
 
-  private list(item: Item): void {
+  private list(item: Item, { tell = true } = {}): void {
     const { body, ...record } = item;
     const entry = entryOf(record);
     this.knownRecords.set(entry, record);
     this.recent.set(entry.key, item);
     this.catalog.put(entry);
+    if (tell) this.catalog.tellScreens();
     this.onSaved(item);
   }
 }

@@ -21,7 +21,7 @@ export type RemovableAudio = Pick<Recording, "id" | "title" | "createdAt"> & { s
 export async function removableAudio({ device, library }: Core): Promise<RemovableAudio[]> {
   const slices = new TimeSlices();
   const found: RemovableAudio[] = [];
-  for (const entry of library.catalog.shelves.getState().recording) {
+  for (const entry of library.catalog.shelves.recording) {
     if (slices.spent()) await slices.rest();
     const recording = await library.load(entry).catch(() => null);
     if (!recording || !canRemoveAudio(recording)) continue;

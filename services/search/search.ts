@@ -67,7 +67,7 @@ export class Search {
     signal: AbortSignal,
   ): Promise<Findings | null> {
     const { catalog } = this.core.library;
-    const { capture, recording, conversation } = catalog.shelves.getState();
+    const { capture, recording, conversation } = catalog.shelves;
     const slices = new TimeSlices();
     const matches: Entry<ListedKind>[] = [];
     let [total, unreadable, reported, nextReport] = [0, 0, 0, 0];

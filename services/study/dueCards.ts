@@ -21,7 +21,7 @@ export async function cardsIn(library: Library, sources: readonly SourceRef[]): 
 /** Every card that is due. Only the decks that hold one are read. */
 export async function dueCards(library: Library): Promise<HeldCard[]> {
   const now = Date.now();
-  const { capture, recording } = library.catalog.shelves.getState();
+  const { capture, recording } = library.catalog.shelves;
   const sources = [...capture, ...recording].filter(({ due }) => due !== null && due <= now);
   sources.sort((a, b) => Number(a.due) - Number(b.due));
   return (await cardsIn(library, sources)).filter(({ card }) => isDue(card, now));

@@ -67,7 +67,7 @@ export class Material {
   private entriesOf({ kind, id }: MaterialRef): SourceEntry[] {
     const { catalog } = this.core.library;
     if (!catalog.get(id)) throw new AppError("gone");
-    const { capture, recording } = catalog.shelves.getState();
+    const { capture, recording } = catalog.shelves;
     return [...capture, ...recording]
       .filter((entry) => (kind === "course" ? entry.courseId : entry.id) === id)
       .sort((a, b) => a.order - b.order);

@@ -211,3 +211,12 @@ test("a proxy's Retry-After is honoured, and a wait until tomorrow is told as on
   await after(app.relay.calls[1].close(503, { error: "busy", retryAfter: 50_000 }));
   expect(app.failures).toEqual(["Why?: The service has reached its limit for today. Try tomorrow."]);
 });
+
+test("a question sets off before the screens are told to draw it", async () => {
+  const app = await launch();
+  const requestsWhenTold = [];
+  app.library.catalog.watch(() => requestsWhenTold.push(app.relay.calls.length));
+  await ask(app, "Why?");
+  await pass(0);
+  expect(requestsWhenTold).toEqual([1]);
+});

@@ -32,7 +32,7 @@ export async function textsOf(app, item) {
   return (await app.library.view(item, contentsOf)).map(({ text }) => text && plainText(text.blocks));
 }
 
-export const listed = (app, kind) => app.library.records(app.library.catalog.shelves.getState()[kind]);
+export const listed = (app, kind) => app.library.records(app.library.catalog.shelves[kind]);
 
 /** Has the file picker give this file next. */
 export function offerFile({ device, storage }, name, content) {

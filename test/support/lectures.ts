@@ -17,7 +17,7 @@ export const transcribed = ({ segments = SEGMENTS, ...more } = {}) => ({
 });
 
 export const recordingsOf = ({ library }) =>
-  Promise.all(library.catalog.shelves.getState().recording.map((entry) => library.load(entry)));
+  Promise.all(library.catalog.shelves.recording.map((entry) => library.load(entry)));
 
 export const audioOf = ({ storage }, recording) => storage.files.get(pathOf(recording, recording.audioPath));
 

@@ -18,7 +18,7 @@ const SMALL = { captures: 2, lectures: 2, chats: 1, lectureMinutes: 2, seed: 1 }
 export const sampleStorage = (sizes = {}) => storageOf(sampleLibrary({ ...SMALL, ...sizes }));
 export const launchSample = (sizes = {}) => launch({ storage: sampleStorage(sizes) });
 
-export const shelf = ({ library }, kind) => library.catalog.shelves.getState()[kind];
+export const shelf = ({ library }, kind) => library.catalog.shelves[kind];
 
 export const rename = ({ library }, ref, title) => library.update(ref, (item) => void (item.title = title));
 

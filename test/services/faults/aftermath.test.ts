@@ -118,7 +118,7 @@ test("a launch clears what the camera and the pickers left, and nothing that it 
 test("a screen that throws as it hears of a save costs the item nothing", async () => {
   const app = await launch();
   const item = await capture(app);
-  app.library.catalog.shelves.subscribe(() => JSON.parse("{oops"));
+  app.library.catalog.watch(() => JSON.parse("{oops"));
   await expect(app.library.update(item, (draft) => void (draft.title = "New"))).rejects.toThrow();
   expect(await itemsOf(await relaunch(app))).toMatchObject([{ title: "New" }]);
 });
