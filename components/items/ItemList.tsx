@@ -10,8 +10,7 @@ import { useNeighbourFocus } from "@/hooks/useNeighbourFocus";
 import { useListed } from "@/hooks/useRecords";
 import { useSheet } from "@/hooks/useSheet";
 import { useOpenItem } from "@/hooks/useStack";
-import { useWords } from "@/hooks/useWords";
-import type { ItemRecord, ListedKind } from "@/utils/records/items";
+import type { ItemRecord, ItemRef, ListedKind } from "@/utils/records/items";
 import { ConfirmDelete } from "./DeleteItem";
 import { ItemRow, type RowFacts } from "./ItemRow";
 
@@ -37,13 +36,15 @@ export function ItemList<K extends ListedKind>({
   factsOf,
 }: ItemListProps<K>) {
   const styles = useStyles();
-  const { t } = useWords();
   const open = useOpenItem();
   const { rows, showMore } = useListed(kind);
   const confirm = useSheet();
   const [doomed, setDoomed] = useState<string>();
   const refOf = useNeighbourFocus(rows?.map(({ entry }) => entry.id));
-  const damaged: RowFacts = { icon: "alert-circle-outline", label: t("items.damaged"), details: [] };
+  const askToDelete = ({ id }: ItemRef) => {
+    setDoomed(id);
+    confirm.open();
+  };
 
   return (
     <>
@@ -58,13 +59,11 @@ export function ItemList<K extends ListedKind>({
             {row ? (
               <View style={styles.cell}>
                 <ItemRow
-                  {...(row.record ? factsOf(row.record) : damaged)}
+                  {...row}
                   ref={refOf(row.entry.id)}
-                  onOpen={() => open(row.entry)}
-                  onDelete={() => {
-                    setDoomed(row.entry.id);
-                    confirm.open();
-                  }}
+                  factsOf={factsOf}
+                  onOpen={open}
+                  onDelete={askToDelete}
                 />
               </View>
             ) : (
@@ -83,6 +82,7 @@ export function ItemList<K extends ListedKind>({
         ListFooterComponentStyle={[styles.ground, styles.rest]}
         contentContainerStyle={styles.rest}
         initialNumToRender={8}
+        windowSize={5}
         onEndReached={showMore}
         // TalkBack cannot swipe to a row that has been detached.
         removeClippedSubviews={false}

@@ -1,4 +1,4 @@
-import { useRef } from "react";
+import { memo, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 import { AppText } from "@/components/common/AppText";
@@ -10,6 +10,7 @@ import type { ViewRef } from "@/context/focus";
 import { stylesFor, useLook } from "@/context/look";
 import { useWords } from "@/hooks/useWords";
 import { PINNED_SCALE } from "@/theme/type";
+import type { ItemRecord, ItemRef, ListedKind } from "@/utils/records/items";
 
 /** How an item appears in its list. */
 export interface RowFacts {
@@ -19,20 +20,32 @@ export interface RowFacts {
   status?: Status;
 }
 
-interface ItemRowProps extends RowFacts {
+interface ItemRowProps<K extends ListedKind> {
   ref: ViewRef;
-  onOpen(): void;
-  onDelete(): void;
+  entry: ItemRef<K>;
+  /** Null if the item is damaged. */
+  record: ItemRecord<K> | null;
+  factsOf(record: ItemRecord<K>): RowFacts;
+  onOpen(item: ItemRef<K>): void;
+  onDelete(item: ItemRef<K>): void;
 }
 
 /** A card that opens its item. Swiping it aside, or the screen reader's action, asks to delete it. */
-export function ItemRow({ onOpen, onDelete, ...row }: ItemRowProps) {
+function SwipeableRow<K extends ListedKind>({
+  ref,
+  entry,
+  record,
+  factsOf,
+  onOpen,
+  onDelete,
+}: ItemRowProps<K>) {
   const styles = useStyles();
   const { direction } = useLook();
   const { t } = useWords();
   const swipeable = useRef<SwipeableMethods>(null);
   // A mouse that has dragged the row also clicks it.
   const dragged = useRef(false);
+  const damaged: RowFacts = { icon: "alert-circle-outline", label: t("items.damaged"), details: [] };
   const behind = () => (
     <View aria-hidden style={styles.behind}>
       <Icon name="trash-outline" color="danger" />
@@ -50,21 +63,25 @@ export function ItemRow({ onOpen, onDelete, ...row }: ItemRowProps) {
       onSwipeableClose={() => (dragged.current = false)}
       onSwipeableWillOpen={() => {
         swipeable.current?.close();
-        onDelete();
+        onDelete(entry);
       }}
     >
       <RowGroup>
         <Row
-          {...row}
+          {...(record ? factsOf(record) : damaged)}
+          ref={ref}
           hint={t("items.openHint")}
-          actions={[{ label: t("items.delete.label"), run: onDelete }]}
-          onPress={() => dragged.current || onOpen()}
+          actions={[{ label: t("items.delete.label"), run: () => onDelete(entry) }]}
+          onPress={() => dragged.current || onOpen(entry)}
           style={styles.row}
         />
       </RowGroup>
     </Swipeable>
   );
 }
+
+/** A save draws its own row again, and no other. */
+export const ItemRow = memo(SwipeableRow) as typeof SwipeableRow;
 
 const useStyles = stylesFor(({ space }) =>
   StyleSheet.create({
