@@ -6,6 +6,7 @@ import { mainLanguage, nestHeadings, paragraph, sectionHeading } from "@/utils/e
 import type { Handout, HandoutBlock } from "@/utils/export/handout";
 import { gapText } from "@/utils/gapText";
 import { interruptionText } from "@/utils/interruptionText";
+import { paragraphsAndGaps } from "@/utils/lectures/gaps";
 import type { Item, ListedKind } from "@/utils/records/items";
 import type { SavedText } from "@/utils/records/shared";
 import { trimTitle } from "@/utils/titles";
@@ -21,24 +22,14 @@ const QUESTION_HEADING_LENGTH = 150;
 
 /** A transcript's paragraphs start with their times, and its gaps stand where they fell. */
 function bodyOf({ t, language }: Wording, text: SavedText): HandoutBlock[] {
-  let gaps = text.gaps ?? [];
-  const gapsBefore = (time: number) => {
-    const passed = gaps.filter((gap) => gap.start < time);
-    gaps = gaps.filter((gap) => gap.start >= time);
-    return passed.map((gap) => paragraph(gapText(t, gap), language));
-  };
-  const blocks = text.blocks.flatMap((stored, index) => {
-    const block = { ...stored, language: stored.language ?? text.language };
+  return paragraphsAndGaps(text).flatMap((part) => {
+    if (!("block" in part)) return [paragraph(gapText(t, part), language)];
+    const block = { ...part.block, language: part.block.language ?? text.language };
     if ("table" in block && block.table?.estimated)
       return [block, paragraph(t("explore.table.estimated"), language)];
-    const start = text.times?.[index]?.[0];
-    if (start === undefined) return [block];
-    return [
-      ...gapsBefore(start),
-      { ...block, sentences: [{ text: `[${clockText(t, start)}]` }, ...block.sentences] },
-    ];
+    if (part.times.length === 0) return [block];
+    return [{ ...block, sentences: [{ text: `[${clockText(t, part.start)}]` }, ...block.sentences] }];
   });
-  return [...blocks, ...gapsBefore(Infinity)];
 }
 
 function absenceText(t: TFunction, { role, text }: Content): string {

@@ -39,13 +39,13 @@ export class Catalog {
     return [...this.byId.values()];
   }
 
-  /** Unlike the other changes, this leaves it to the caller to tell the screens. */
-  put(entry: Entry): void {
+  put(entry: Entry, { tell = true } = {}): void {
     const shelf = this.shelfWithout(entry);
     const at = shelf.findIndex((other) => newestFirst(entry, other) < 0);
     shelf.splice(at < 0 ? shelf.length : at, 0, entry);
     this.byId.set(entry.id, entry);
     this.shelves = { ...this.shelves, [entry.kind]: shelf };
+    if (tell) this.tellScreens();
   }
 
   putAll(entries: readonly Entry[]): void {

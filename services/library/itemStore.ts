@@ -110,7 +110,6 @@ export class ItemStore {
     } else {
       const damaged = { ...ref, revision, order: Date.now(), courseId: null, unfinished: false, due: null };
       this.catalog.put({ ...damaged, key: keyOf(damaged) });
-      this.catalog.tellScreens();
     }
     return true;
   }
@@ -140,13 +139,12 @@ export class ItemStore {
     return this.device.keyValue.setItem(entryOf(record).key, serialize(record));
   }
 
-  private list(item: Item, { tell = true } = {}): void {
+  private list(item: Item, options?: { tell: boolean }): void {
     const { body, ...record } = item;
     const entry = entryOf(record);
     this.knownRecords.set(entry, record);
     this.recent.set(entry.key, item);
-    this.catalog.put(entry);
-    if (tell) this.catalog.tellScreens();
+    this.catalog.put(entry, options);
     this.onSaved(item);
   }
 }

@@ -5,7 +5,6 @@ import { linesOf } from "@/services/search/itemText";
 import { pageNumber, pageOf } from "@/utils/records/capture";
 import type { Citation, SourceRef } from "@/utils/records/grounding";
 import type { Item } from "@/utils/records/items";
-import { savedTextSchema } from "@/utils/records/shared";
 import { quoteIn } from "@/utils/study/citations";
 import type { Sentence } from "@/utils/study/excerpts";
 import { isSource } from "./material";
@@ -22,14 +21,13 @@ async function contentAt(
   folder: Folder,
   section: string,
 ): Promise<Content | null> {
-  const read = (name: string | null) => (name ? folder.read(name, savedTextSchema) : null);
   if (item.kind === "recording") {
-    return { role: "transcript", section: TRANSCRIPT_SECTION, text: await read(item.transcript) };
+    return { role: "transcript", section: TRANSCRIPT_SECTION, text: await folder.text(item.transcript) };
   }
   const page = pageOf(item, section);
   if (!page) return null;
   const number = pageNumber(page, item.body.pages.indexOf(page));
-  return { role: "page", section, number, text: await read(page.description) };
+  return { role: "page", section, number, text: await folder.text(page.description) };
 }
 
 /** Null if the source has been deleted or damaged, or no longer has those words. */

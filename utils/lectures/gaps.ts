@@ -11,6 +11,8 @@ const overlapsOf = (span: TimeSpan, others: readonly TimeSpan[] = []): TimeSpan[
 const paragraphsOf = ({ blocks, times }: SavedText) =>
   blocks.map((block, index) => ({ block, times: times?.[index] ?? [], start: times?.[index]?.[0] ?? 0 }));
 
+type Paragraph = ReturnType<typeof paragraphsOf>[number];
+
 const inOrder = <Timed extends { start: number }>(...parts: Timed[][]) =>
   parts.flat().sort((a, b) => a.start - b.start);
 
@@ -28,11 +30,12 @@ export function fillGaps(stored: SavedText, again: Transcript): SavedText {
   };
 }
 
-/** A transcript as plain text, with each gap named in square brackets where it fell. */
+/** A text's paragraphs, with each gap where it fell. In a text without times, the gaps come last. */
+export const paragraphsAndGaps = (text: SavedText) =>
+  inOrder<Paragraph | TimeSpan>(paragraphsOf(text), text.gaps ?? []);
+
+/** A transcript as plain text, with each gap named in square brackets. */
 export const textWithGaps = (transcript: SavedText, nameOf: (gap: TimeSpan) => string) =>
-  inOrder(
-    paragraphsOf(transcript).map(({ block, start }) => ({ start, text: plainText([block]) })),
-    (transcript.gaps ?? []).map((gap) => ({ start: gap.start, text: `[${nameOf(gap)}]` })),
-  )
-    .map(({ text }) => text)
+  paragraphsAndGaps(transcript)
+    .map((part) => ("block" in part ? plainText([part.block]) : `[${nameOf(part)}]`))
     .join("\n\n");
