@@ -55,7 +55,7 @@ export function useCapturePages(capture: Capture) {
     const number = pageNumber(page, index);
     const view = viewOf(page);
     // The reader must not wait in silence for a page that is itself waiting for a connection.
-    const pending = view.pending && (online || view.live !== undefined);
+    const pending = view.pending && (online || view.live !== undefined || page.description !== null);
     const text = sectionFor(t, page.id, textOf(page.description), { ...view, pending });
     const hidden = page !== openPage;
     const missing = hidden && !page.description && !pending;

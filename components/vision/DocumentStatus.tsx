@@ -25,7 +25,7 @@ export function DocumentStatus({ capture, pages }: { capture: Capture; pages: Sh
   const locked = capture.jobs.find(({ failure }) => failure?.error === "password_required");
   const failed = pages.filter((page) => page.view.failure).map(({ number }) => number);
   const failedText =
-    failed.length > 0 && pages.length > 1 && !view.pending
+    failed.length > 0 && (pages.length > 1 || capture.body.source) && !view.pending
       ? t("document.failedPages", { pages: rangesOf(failed).replace(/,/g, ", ") })
       : undefined;
   const paused = !view.job && capture.body.pages.some(isUnread);

@@ -8,6 +8,7 @@ import { savedTextOf } from "@/services/jobs/live";
 import { pathOf } from "@/services/library/folder";
 import type { Change } from "@/services/library/library";
 import { AppError } from "@/utils/failure";
+import { pageOf } from "@/utils/records/capture";
 import { expectPages, isUnread, type Passwords } from "./documents";
 
 /** A file that would take more of the day's requests than this waits for the student to choose its pages. */
@@ -53,8 +54,15 @@ export const readDocumentJob = (core: Core, passwords: Passwords) =>
           .finally(() => Promise.all(saves))
           .then(resolve, reject);
       });
-      return ({ body }) => {
-        body.source = { ...source, pageCount, requestsNeeded: requestsNeeded ?? source.requestsNeeded };
+      return (capture) => {
+        // A job for one page has failed if its page has.
+        const failure = pageOf(capture, subject)?.failure;
+        if (failure) throw new AppError(failure);
+        capture.body.source = {
+          ...source,
+          pageCount,
+          requestsNeeded: requestsNeeded ?? source.requestsNeeded,
+        };
       };
     },
   });

@@ -142,3 +142,19 @@ test("the reader says that the next page waits for a connection, and ends", asyn
   expect(speaker.texts().slice(0, 3)).toEqual(["Words 1.", "Page 2", "No connection. Will read when online"]);
   expect(screen.getByRole("button", { name: "Play" })).toBeTruthy();
 });
+
+test("a lone page that fails is announced, and so is a Retry that fails again", async () => {
+  const { screenReader, speaker, open, page, end } = await imported();
+  const fail = async () => {
+    await open(1, [1]);
+    await page(1, { blocks: [], error: { error: "timeout" } });
+    await end(1);
+  };
+  await fail();
+  expect(screenReader.announced.at(-1)).toBe("Pages that could not be read: 1. Go to one to retry it.");
+  await press("Retry");
+  await fail();
+  expect(speaker.texts()).toEqual(["The answer took too long. Try again."]);
+  await step(() => speaker.finish());
+  expect(screenReader.announced).not.toContain("Pages ready");
+});

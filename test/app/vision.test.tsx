@@ -197,3 +197,15 @@ test("an added page is opened and read, and a question is about the page that is
   expect(screen.getByText("A worksheet.")).toBeTruthy();
   expect(screen.queryByText("What is here?")).toBeNull();
 });
+
+test("losing the connection during a retake does not read the old description out as new", async () => {
+  const { device, relay, speaker } = await described();
+  await press("Retake");
+  await press("Capture");
+  await step(() => speaker.finish());
+  speaker.spoken.length = 0;
+  await step(() => device.conditions.setState({ online: false }));
+  await step(() => relay.last.drop());
+  await step(() => speaker.finish());
+  expect(speaker.texts()).toEqual(["No connection. Will describe when online"]);
+});
